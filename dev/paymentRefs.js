@@ -1,0 +1,2 @@
+/** The test provider declines a payment whose reference starts with this. */
+export const DECLINED_PREFIX = 'test-declined-';

@@ -1,0 +1,33 @@
+import { LIMITS, readPhone, readSignInCode } from '@townpick/rules';
+import { z } from 'zod';
+import * as input from '../http/input.js';
+import * as output from '../http/output.js';
+
+export const codeRequest = z.object({ email: input.email });
+
+export const tokenRequest = codeRequest.extend({
+    code: input.readWith(readSignInCode),
+    fullName: input.text(LIMITS.name).nullish(),
+});
+
+export const profileChanges = z
+    .object({
+        fullName: input.text(LIMITS.name, 'Enter your name.'),
+        phone: input.clearable(readPhone),
+        defaultCityId: input.id.nullable(),
+    })
+    .partial();
+
+export const codeSent = z.object({ sent: z.boolean() });
+
+export const user = z.object({
+    id: output.id,
+    email: z.string(),
+    fullName: z.string(),
+    phone: z.string().nullable(),
+    role: z.enum(['shopper', 'vendor', 'admin']),
+    defaultCityId: output.id.nullable(),
+    createdAt: output.instant,
+});
+
+export const session = z.object({ token: z.string(), user });

@@ -1,0 +1,51 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from './accounts/routes.js';
+import { bookingRoutes } from './bookings/routes.js';
+import { catalogRoutes } from './catalog/routes.js';
+import { guardRoutes } from './http/access.js';
+import { replyWithError } from './http/errorReply.js';
+import { notFound, tooMany } from './http/errors.js';
+import { openApiOptions } from './http/openApi.js';
+import { serviceRoutes } from './http/routes.js';
+import { searchRoutes } from './search/routes.js';
+
+const SUBJECTS = [serviceRoutes, accountRoutes, catalogRoutes, searchRoutes, bookingRoutes];
+
+/** Builds the API without listening. `context` is `{ settings, log, db, mail, payments }`. */
+export async function buildApp(context) {
+    const { settings, log } = context;
+    const app = Fastify({
+        loggerInstance: log,
+        logController: new LogController({ disableRequestLogging: settings.logLevel !== 'debug' }),
+        trustProxy: settings.trustProxy,
+        bodyLimit: 256 * 1024,
+        frameworkErrors: replyWithError,
+    });
+    app.setValidatorCompiler(validatorCompiler);
+    app.setSerializerCompiler(serializerCompiler);
+    app.setErrorHandler(replyWithError);
+    app.setNotFoundHandler(() => {
+        throw notFound('There is nothing at this address.');
+    });
+
+    await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+    await app.register(cors, {
+        origin: settings.corsOrigins,
+        methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+        maxAge: 7200,
+    });
+    await app.register(rateLimit, {
+        max: settings.rateLimitPerMinute,
+        errorResponseBuilder: (request, { after }) => tooMany(`Too many requests. Try again in ${after}.`),
+    });
+    await app.register(swagger, openApiOptions(settings));
+
+    guardRoutes(app, context);
+    for (const routes of SUBJECTS) app.register(async (scope) => routes(scope, context));
+    return app;
+}

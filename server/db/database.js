@@ -1,0 +1,85 @@
+import pg from 'pg';
+import { createPool } from './connection.js';
+
+/** The database could not be reached or did not answer in time. Trying again may work. */
+export class DatabaseUnavailable extends Error {}
+
+// Connection trouble, deadlock, lack of resources, lock timeout, and shutdown or statement timeout.
+const PASSING_FAILURES = /^(08|40|53|55P03|57|25P03)/;
+
+function rethrow(cause) {
+    if (cause instanceof pg.DatabaseError && !PASSING_FAILURES.test(cause.code)) throw cause;
+    throw new DatabaseUnavailable('The database did not answer.', { cause });
+}
+
+// Days and instants are read as the strings that the API sends, and amounts and counts as numbers.
+const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+const [DATE_ARRAY, TEXT_ARRAY] = [1182, 1009];
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, String);
+types.setTypeParser(DATE_ARRAY, pg.types.getTypeParser(TEXT_ARRAY));
+types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+
+const toCamelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+// Each distinct text is prepared once per connection, so pass lists as one array value: = ANY($1).
+const statements = new Map();
+
+function statementFor(text) {
+    if (!statements.has(text)) statements.set(text, { name: `s${statements.size}` });
+    return statements.get(text);
+}
+
+function queriesOn(connection) {
+    /** Every row, with camelCase keys. */
+    async function all({ text, values }) {
+        const statement = statementFor(text);
+        const result = await connection
+            .query({ name: statement.name, text, values, rowMode: 'array' })
+            .catch(rethrow);
+        const keys = (statement.keys ??= result.fields.map((field) => toCamelCase(field.name)));
+        return result.rows.map((cells) => {
+            const row = {};
+            keys.forEach((key, index) => (row[key] = cells[index]));
+            return row;
+        });
+    }
+    return {
+        all,
+        one: async (query) => (await all(query))[0],
+        run: async (query) => void (await all(query)),
+    };
+}
+
+export function openDatabase(connectionString) {
+    const pool = createPool(connectionString, {
+        types,
+        max: 10,
+        lock_timeout: 5000,
+        statement_timeout: 10_000,
+        query_timeout: 12_000,
+        idle_in_transaction_session_timeout: 15_000,
+        options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    });
+
+    /** Commits what `work(tx)` did, or rolls it back if it throws. */
+    async function transaction(work) {
+        const client = await pool.connect().catch(rethrow);
+        let broken;
+        try {
+            await client.query('BEGIN').catch(rethrow);
+            const result = await work(queriesOn(client));
+            await client.query('COMMIT').catch(rethrow);
+            return result;
+        } catch (error) {
+            await client.query('ROLLBACK').catch((failure) => (broken = failure));
+            throw error;
+        } finally {
+            client.release(broken);
+        }
+    }
+
+    return { ...queriesOn(pool), transaction, close: () => pool.end() };
+}

@@ -1,0 +1,22 @@
+import { fileURLToPath } from 'node:url';
+import { Logger, runMigrations } from 'graphile-worker';
+import { runner } from 'node-pg-migrate';
+import { withConnection } from './connection.js';
+
+const quiet = () => {};
+
+/** Brings our tables and the job queue's up to date. Servers that start together take turns. */
+export const migrate = (connectionString) =>
+    withConnection(connectionString, async (dbClient) => {
+        await dbClient.query("SELECT pg_advisory_lock(hashtextextended('townpick migrations', 0))");
+        await runner({
+            dbClient,
+            dir: fileURLToPath(new URL('../migrations', import.meta.url)),
+            migrationsTable: 'migrations',
+            direction: 'up',
+            singleTransaction: true,
+            noLock: true,
+            log: quiet,
+        });
+        await runMigrations({ connectionString, logger: new Logger(() => quiet) });
+    });

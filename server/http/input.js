@@ -1,0 +1,65 @@
+// Building blocks for request schemas.
+import { LIMITS, readEmail, readPhone, readText } from '@townpick/rules';
+import { z } from 'zod';
+
+z.config({
+    customError: ({ input, path }) =>
+        input === undefined ? `${path?.at(-1) ?? 'A value'} is required.` : undefined,
+});
+
+/** A string field that one of the shared readers cleans up or refuses. */
+export const readWith = (reader) =>
+    z.string().transform((typed, { issues }) => {
+        const { value, error } = reader(typed);
+        if (error) issues.push({ code: 'custom', message: error, input: typed });
+        return value;
+    });
+
+/** As `readWith`, for a field that null or blank text clears. */
+export const clearable = (reader) =>
+    readWith((typed) => (typed.trim() ? reader(typed) : { value: null })).nullable();
+
+/** `missing` is the message for blank text. Without one, blank text is accepted. */
+export const text = (max, missing) =>
+    readWith((typed) => readText(typed, { max, missing })).meta({ maxLength: max });
+
+export const wholeNumber = (min, max) =>
+    z.int(`Enter a whole number from ${min} to ${max}.`).min(min).max(max);
+
+const inOurEra = [(value) => value >= '2000' && value < '3000', 'Choose a year from 2000 to 2999.'];
+
+export const id = z.guid('That is not a valid id.').toLowerCase();
+export const email = readWith(readEmail);
+export const phone = readWith(readPhone);
+export const count = wholeNumber(1, LIMITS.count);
+export const day = z.iso.date('Give a day as YYYY-MM-DD.').refine(...inOurEra);
+export const time = z.iso.time({ precision: -1, error: 'Give a time as HH:mm.' });
+export const instant = z.iso
+    .datetime({ offset: true, error: 'Give an instant in ISO 8601.' })
+    .refine(...inOurEra)
+    .transform((value) => new Date(value).toISOString());
+/** Only its currency says how to read an amount, so the logic that knows it calls `readAmount`. */
+export const amount = z
+    .string('Give an amount as a decimal string, like "13.95".')
+    .max(40, 'That amount is too large.');
+
+export const byId = z.object({ id });
+
+export const queryNumber = (schema) =>
+    z.string().trim().min(1, 'Give a number.').transform(Number).pipe(schema);
+
+export const commaList = (item, max) =>
+    z
+        .string()
+        .transform((list) =>
+            list
+                .split(',')
+                .map((entry) => entry.trim())
+                .filter(Boolean),
+        )
+        .pipe(z.array(item).max(max, `List at most ${max}.`));
+
+export const paging = z.object({
+    cursor: z.string().max(1000).optional(),
+    limit: queryNumber(wholeNumber(1, 100)).default(20),
+});

@@ -1,0 +1,20 @@
+import { forgetOldSignIns } from '../accounts/signIn.js';
+import { mailBookingNews } from '../bookings/mails.js';
+import { ageOutBookings } from '../bookings/popularity.js';
+import { settleUnfinishedPayment } from '../payments/holds.js';
+import { sendRefund } from '../payments/refunds.js';
+import { freeOrphanedJobs } from './queue.js';
+
+// A task is `(context, payload) => Promise`. One that throws is retried with a growing delay.
+
+export const QUEUED_TASKS = {
+    mailBookingNews,
+    sendRefund,
+    settleUnfinishedPayment,
+};
+
+export const EVERY_MINUTE_TASKS = {
+    ageOutBookings,
+    forgetOldSignIns,
+    freeOrphanedJobs,
+};

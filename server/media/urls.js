@@ -1,0 +1,15 @@
+// The database keeps paths such as /media/ID.webp. A picture's card size lies beside it.
+
+export const cardPathOf = (path) => path.replace(/\.\w+$/, '.card$&');
+
+export const fullUrl = ({ publicUrl }, path) => (path ? publicUrl + path : null);
+
+export const cardUrl = (settings, path) => (path ? fullUrl(settings, cardPathOf(path)) : null);
+
+export const presentGallery = (settings, media) =>
+    media.map(({ path, kind }, order) => ({
+        url: fullUrl(settings, path),
+        cardUrl: kind === 'image' ? cardUrl(settings, path) : null,
+        kind,
+        order,
+    }));
