@@ -7,14 +7,41 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { accountRoutes } from './accounts/routes.js';
 import { bookingRoutes } from './bookings/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
+import { curationRoutes } from './curation/routes.js';
 import { guardRoutes } from './http/access.js';
 import { replyWithError } from './http/errorReply.js';
 import { notFound, tooMany } from './http/errors.js';
 import { openApiOptions } from './http/openApi.js';
 import { serviceRoutes } from './http/routes.js';
+import { mediaRoutes } from './media/routes.js';
+import { offerRoutes } from './offers/routes.js';
+import { paymentRoutes } from './payments/routes.js';
+import { reviewRoutes } from './reviews/routes.js';
 import { searchRoutes } from './search/routes.js';
+import { trustRoutes } from './trust/routes.js';
+import { vendorRoutes } from './vendors/routes.js';
 
-const SUBJECTS = [serviceRoutes, accountRoutes, catalogRoutes, searchRoutes, bookingRoutes];
+const SUBJECTS = [
+    serviceRoutes,
+    accountRoutes,
+    catalogRoutes,
+    searchRoutes,
+    bookingRoutes,
+    paymentRoutes,
+    reviewRoutes,
+    mediaRoutes,
+    vendorRoutes,
+    offerRoutes,
+    trustRoutes,
+    curationRoutes,
+];
+
+/** A route's schema names its one success status, so its handler need not. */
+function useDeclaredStatus(request, reply, done) {
+    const [status = 200] = Object.keys(request.routeOptions.schema?.response ?? {});
+    reply.code(status);
+    done();
+}
 
 /** Builds the API without listening. `context` is `{ settings, log, db, mail, payments }`. */
 export async function buildApp(context) {
@@ -46,6 +73,7 @@ export async function buildApp(context) {
     await app.register(swagger, openApiOptions(settings));
 
     guardRoutes(app, context);
+    app.addHook('preHandler', useDeclaredStatus);
     for (const routes of SUBJECTS) app.register(async (scope) => routes(scope, context));
     return app;
 }

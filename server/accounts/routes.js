@@ -1,5 +1,8 @@
 import { allow, limitedTo, tokenOf } from '../http/access.js';
+import * as input from '../http/input.js';
 import * as output from '../http/output.js';
+import { addAddress, changeAddress, listAddresses, removeAddress } from './addresses.js';
+import { deleteAccount } from './deletion.js';
 import * as schemas from './schemas.js';
 import { closeSession } from './sessions.js';
 import { redeemCode, sendCode } from './signIn.js';
@@ -32,7 +35,7 @@ export function accountRoutes(app, context) {
     app.delete('/auth/token', {
         config: allow.signedIn,
         schema: { summary: 'Sign out', response: { 204: output.nothing } },
-        handler: (request, reply) => closeSession(db, tokenOf(request)).then(() => reply.code(204).send()),
+        handler: (request) => closeSession(db, tokenOf(request)),
     });
 
     app.get('/me', {
@@ -49,5 +52,44 @@ export function accountRoutes(app, context) {
             response: { 200: schemas.user },
         },
         handler: ({ user, body }) => updateProfile(db, user.id, body),
+    });
+
+    app.delete('/me', {
+        config: allow.signedIn,
+        schema: { summary: 'Delete my account', response: { 204: output.nothing } },
+        handler: ({ user }) => deleteAccount(db, user.id),
+    });
+
+    app.get('/me/addresses', {
+        config: allow.signedIn,
+        schema: {
+            summary: 'My saved addresses',
+            querystring: input.paging,
+            response: { 200: output.page(schemas.address) },
+        },
+        handler: ({ user, query }) => listAddresses(db, user.id, query),
+    });
+
+    app.post('/me/addresses', {
+        config: allow.signedIn,
+        schema: { summary: 'Save an address', body: schemas.newAddress, response: { 201: schemas.address } },
+        handler: ({ user, body }) => addAddress(db, user.id, body),
+    });
+
+    app.patch('/me/addresses/:id', {
+        config: allow.signedIn,
+        schema: {
+            summary: 'Change a saved address',
+            params: input.byId,
+            body: schemas.newAddress.partial(),
+            response: { 200: schemas.address },
+        },
+        handler: ({ user, params, body }) => changeAddress(db, user.id, params.id, body),
+    });
+
+    app.delete('/me/addresses/:id', {
+        config: allow.signedIn,
+        schema: { summary: 'Remove a saved address', params: input.byId, response: { 204: output.nothing } },
+        handler: ({ user, params }) => removeAddress(db, user.id, params.id),
     });
 }

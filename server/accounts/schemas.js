@@ -18,6 +18,23 @@ export const profileChanges = z
     })
     .partial();
 
+export const newAddress = z.object({
+    label: input.text(LIMITS.name).optional(),
+    recipient: input.text(LIMITS.name, 'Enter who orders are for.'),
+    phone: input.phone,
+    address: input.text(LIMITS.address, 'Enter the delivery address.'),
+    cityId: input.id,
+});
+
+export const address = z.object({
+    id: output.id,
+    label: z.string(),
+    recipient: z.string(),
+    phone: z.string(),
+    address: z.string(),
+    cityId: output.id,
+});
+
 export const codeSent = z.object({ sent: z.boolean() });
 
 export const user = z.object({

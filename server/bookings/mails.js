@@ -11,7 +11,7 @@ const refundNote = (booking) =>
         ? `The ${money(booking.amountPaid, booking)} paid online is being refunded.`
         : 'Nothing was charged.';
 
-// For each status and side: the start of the subject, then the paragraphs.
+// For each event and side: the start of the subject, then the paragraphs.
 const NEWS = {
     pending: {
         shopper: ({ kind, vendorName }) => [
@@ -30,6 +30,13 @@ const NEWS = {
         shopper: ({ vendorName }) => [
             'Your order was delivered',
             `${vendorName} has marked your order as delivered.`,
+        ],
+    },
+    vendorSuspended: {
+        shopper: ({ kind, vendorName }) => [
+            `Your ${kind} still stands`,
+            `${vendorName} is not taking new bookings right now. Your ${kind} stands.`,
+            'If you would rather not keep it, cancel it in My bookings. Anything paid online is refunded.',
         ],
     },
     cancelled: {
@@ -71,13 +78,13 @@ const moneyFacts = (booking) => ({
 });
 
 /** Each side has a job of its own, so that retrying one mail never repeats the other. */
-export async function queueBookingNews(tx, bookingId, status, sides) {
-    for (const side of sides) await enqueue(tx, 'mailBookingNews', { bookingId, status, side });
+export async function queueBookingNews(tx, bookingId, event, sides) {
+    for (const side of sides) await enqueue(tx, 'mailBookingNews', { bookingId, event, side });
 }
 
-export async function mailBookingNews(context, { bookingId, status, side }) {
+export async function mailBookingNews(context, { bookingId, event, side }) {
     const booking = await readBooking(context.db, bookingId);
-    const [headline, ...paragraphs] = NEWS[status][side](booking);
+    const [headline, ...paragraphs] = NEWS[event][side](booking);
     await mailUser(context, side === 'shopper' ? booking.userId : booking.vendorOwnerId, {
         subject: `${headline}: ${booking.title}`,
         paragraphs,
@@ -86,7 +93,7 @@ export async function mailBookingNews(context, { bookingId, status, side }) {
             Reference: booking.reference,
             Shopper: side === 'vendor' && booking.shopperName,
             ...(booking.kind === 'reservation' ? slotFacts(booking) : deliveryFacts(booking)),
-            ...(status === 'cancelled' ? { Reason: booking.cancelReason } : moneyFacts(booking)),
+            ...(event === 'cancelled' ? { Reason: booking.cancelReason } : moneyFacts(booking)),
         },
     });
 }

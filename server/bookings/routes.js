@@ -3,6 +3,7 @@ import { allow } from '../http/access.js';
 import * as input from '../http/input.js';
 import * as output from '../http/output.js';
 import { checkOut } from './checkout.js';
+import { listIncoming } from './incoming.js';
 import { moveBooking } from './moves.js';
 import { getBooking, listMyBookings } from './reading.js';
 import * as schemas from './schemas.js';
@@ -16,10 +17,7 @@ export function bookingRoutes(app, context) {
             body: schemas.checkoutRequest,
             response: { 201: schemas.booking },
         },
-        handler: ({ user, headers, body }, reply) => {
-            reply.code(201);
-            return checkOut(context, user, headers['idempotency-key'], body);
-        },
+        handler: ({ user, headers, body }) => checkOut(context, user, headers['idempotency-key'], body),
     });
 
     app.get('/bookings', {
@@ -40,6 +38,16 @@ export function bookingRoutes(app, context) {
             response: { 200: schemas.booking },
         },
         handler: ({ user, params }) => getBooking(context, user, params.id),
+    });
+
+    app.get('/vendor/bookings', {
+        config: allow.vendor,
+        schema: {
+            summary: 'Incoming bookings, those waiting for an answer first',
+            querystring: schemas.incomingQuery,
+            response: { 200: output.page(schemas.booking) },
+        },
+        handler: ({ user, query }) => listIncoming(context, user.vendorId, query),
     });
 
     for (const [action, { to }] of Object.entries(BOOKING_MOVES)) {

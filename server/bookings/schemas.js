@@ -28,6 +28,8 @@ export const checkoutRequest = z.object({
 
 export const listQuery = input.paging.extend({ segment: z.enum(['upcoming', 'past']).default('upcoming') });
 
+export const incomingQuery = input.paging.extend({ reference: input.text(LIMITS.keyword).optional() });
+
 export const cancellation = z.object({ reason: input.text(LIMITS.reason).nullish() }).nullish();
 
 export const booking = z.object({

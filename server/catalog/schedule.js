@@ -6,6 +6,11 @@ const addDays = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISO
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+/** A day's last millisecond in a zone, so that it still shows as that day there. */
+export const endOfDay = (day, zone) => DateTime.fromISO(day, { zone }).endOf('day').toJSDate().toISOString();
+
+export const dayOf = (instant, zone) => instant && DateTime.fromISO(instant, { zone }).toISODate();
+
 /** A weekly slot on one date, or nothing where a clock change skips its start. */
 function occurrence({ start, end, capacity }, date, zone) {
     const starts = DateTime.fromISO(`${date}T${start}`, { zone });

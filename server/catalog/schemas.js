@@ -11,8 +11,8 @@ export const feedQuery = locationQuery.extend({
 });
 
 export const positionQuery = z.object({
-    lat: input.queryNumber(z.number('Give a latitude from -90 to 90.').min(-90).max(90)),
-    lng: input.queryNumber(z.number('Give a longitude from -180 to 180.').min(-180).max(180)),
+    lat: input.queryNumber(input.latitude),
+    lng: input.queryNumber(input.longitude),
 });
 
 export const dayRange = z
@@ -82,23 +82,21 @@ export const feed = z.object({
     discover: z.array(card),
 });
 
-export const weeklySlot = z.object({
+const weeklySlot = z.object({
     weekday: z.number(),
     start: output.time,
     end: output.time,
     capacity: z.number(),
 });
 
-export const offer = card.extend({
-    status: z.string(),
+/** What an offer's public page and its editor both hold. */
+export const offerTerms = z.object({
+    status: z.enum(['draft', 'published', 'archived']),
     description: z.string(),
     media: z.array(output.mediaItem),
-    categoryName: z.string(),
-    cityName: z.string(),
     timeZone: z.string(),
     deliveryFee: output.amount,
     paymentMethods: z.array(z.enum(PAYMENT_METHODS)),
-    availablePaymentMethods: z.array(z.enum(PAYMENT_METHODS)),
     partialPercent: z.number().nullable(),
     stock: z.number().nullable(),
     maxPeople: z.number().nullable(),
@@ -106,9 +104,16 @@ export const offer = card.extend({
     firstDay: output.day.nullable(),
     closedDates: z.array(output.day),
     bookingCount: z.number(),
-    pickNote: z.string().nullable(),
     createdAt: output.instant,
     publishedAt: output.instant.nullable(),
+});
+
+export const offer = card.extend({
+    ...offerTerms.shape,
+    categoryName: z.string(),
+    cityName: z.string(),
+    availablePaymentMethods: z.array(z.enum(PAYMENT_METHODS)),
+    pickNote: z.string().nullable(),
     vendor: namedVendor.extend({ logoUrl: output.url.nullable(), address: z.string().nullable() }),
 });
 

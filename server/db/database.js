@@ -4,6 +4,8 @@ import { createPool } from './connection.js';
 /** The database could not be reached or did not answer in time. Trying again may work. */
 export class DatabaseUnavailable extends Error {}
 
+export const FOREIGN_KEY_VIOLATION = '23503';
+
 // Connection trouble, deadlock, lack of resources, lock timeout, and shutdown or statement timeout.
 const PASSING_FAILURES = /^(08|40|53|55P03|57|25P03)/;
 

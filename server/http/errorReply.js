@@ -1,5 +1,5 @@
-import { DatabaseUnavailable } from '../db/database.js';
-import { invalid, Refusal, unavailable } from './errors.js';
+import { DatabaseUnavailable, FOREIGN_KEY_VIOLATION } from '../db/database.js';
+import { conflict, invalid, Refusal, unavailable } from './errors.js';
 
 const UNREADABLE = ['invalid', 'Part of this request could not be read.'];
 const FRAMEWORK_REFUSALS = {
@@ -24,6 +24,9 @@ function toRefusal(error) {
     }
     // PostgreSQL's class 22 is a value that its column cannot hold, such as an altered cursor.
     if (/^22...$/.test(error.code)) return new Refusal(400, ...UNREADABLE);
+    if (error.code === FOREIGN_KEY_VIOLATION) {
+        return conflict('gone', 'Something that this refers to has just been removed. Reload and try again.');
+    }
     if (error.statusCode >= 400 && error.statusCode < 500) {
         return new Refusal(error.statusCode, ...(FRAMEWORK_REFUSALS[error.statusCode] ?? UNREADABLE));
     }

@@ -11,5 +11,7 @@ export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to contin
 export const notAllowed = (message = 'Not allowed') => new Refusal(403, 'not_allowed', message);
 export const notFound = (message) => new Refusal(404, 'not_found', message);
 export const conflict = (code, message) => new Refusal(409, code, message);
+export const tooLarge = (message) => new Refusal(413, 'too_large', message);
+export const wrongType = (message) => new Refusal(415, 'wrong_type', message);
 export const tooMany = (message) => new Refusal(429, 'too_many', message);
 export const unavailable = (code, message) => new Refusal(503, code, message);

@@ -23,6 +23,8 @@ export const clearable = (reader) =>
 export const text = (max, missing) =>
     readWith((typed) => readText(typed, { max, missing })).meta({ maxLength: max });
 
+export const clearableText = (max) => clearable((typed) => readText(typed, { max }));
+
 export const wholeNumber = (min, max) =>
     z.int(`Enter a whole number from ${min} to ${max}.`).min(min).max(max);
 
@@ -42,6 +44,18 @@ export const instant = z.iso
 export const amount = z
     .string('Give an amount as a decimal string, like "13.95".')
     .max(40, 'That amount is too large.');
+
+export const latitude = z.number('Give a latitude from -90 to 90.').min(-90).max(90);
+export const longitude = z.number('Give a longitude from -180 to 180.').min(-180).max(180);
+export const uploadUrl = z.string().min(1, 'Upload the file first.').max(LIMITS.link);
+
+/** Media items as the list of their addresses, in gallery order. */
+export const gallery = z
+    .array(z.object({ url: uploadUrl, order: z.number().optional() }))
+    .max(LIMITS.galleryItems, `A gallery holds at most ${LIMITS.galleryItems} items.`)
+    .transform((items) => items.toSorted((a, b) => (a.order ?? 0) - (b.order ?? 0)).map(({ url }) => url));
+
+export const withReason = z.object({ reason: text(LIMITS.reason, 'Give a reason.') });
 
 export const byId = z.object({ id });
 

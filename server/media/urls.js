@@ -6,10 +6,11 @@ export const fullUrl = ({ publicUrl }, path) => (path ? publicUrl + path : null)
 
 export const cardUrl = (settings, path) => (path ? fullUrl(settings, cardPathOf(path)) : null);
 
+export const presentUpload = (settings, { path, kind }) => ({
+    url: fullUrl(settings, path),
+    cardUrl: kind === 'image' ? cardUrl(settings, path) : null,
+    kind,
+});
+
 export const presentGallery = (settings, media) =>
-    media.map(({ path, kind }, order) => ({
-        url: fullUrl(settings, path),
-        cardUrl: kind === 'image' ? cardUrl(settings, path) : null,
-        kind,
-        order,
-    }));
+    media.map((item, order) => ({ ...presentUpload(settings, item), order }));

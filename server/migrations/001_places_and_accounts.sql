@@ -29,6 +29,26 @@ CREATE TABLE users (
     created_at timestamptz NOT NULL DEFAULT now()
 );
 
+CREATE TABLE addresses (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    label text NOT NULL DEFAULT '',
+    recipient text NOT NULL,
+    phone text NOT NULL,
+    address text NOT NULL,
+    city_id uuid NOT NULL REFERENCES cities,
+    created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON addresses (user_id, created_at, id);
+
+CREATE TABLE uploads (
+    path text PRIMARY KEY,
+    owner_id uuid REFERENCES users ON DELETE SET NULL,
+    kind text NOT NULL CHECK (kind IN ('image', 'video', 'document')),
+    created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON uploads (owner_id);
+
 CREATE TABLE sessions (
     token_hash bytea PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

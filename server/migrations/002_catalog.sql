@@ -1,5 +1,5 @@
 -- In vendors and offers, a reviewed column only ever holds what an admin approved. What the vendor
--- has typed since waits in `changes`, which no public read selects.
+-- has typed since waits in `changes`, which no public reply holds.
 
 CREATE TABLE vendors (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -27,12 +27,17 @@ CREATE TABLE vendors (
     documents text[] NOT NULL DEFAULT '{}',
     checks jsonb NOT NULL DEFAULT '{}', -- { registration, address, phone }: when each was last made
     changes jsonb NOT NULL DEFAULT '{}',
+    directory_words text[] NOT NULL DEFAULT '{}', -- what admins find it by, approved or not
     created_at timestamptz NOT NULL DEFAULT now(),
     -- These keep a city or category from being deleted while a change points at it.
     changed_city_id uuid GENERATED ALWAYS AS ((changes ->> 'cityId')::uuid) STORED REFERENCES cities,
     changed_category_id uuid GENERATED ALWAYS AS ((changes ->> 'categoryId')::uuid) STORED REFERENCES categories,
     CHECK (NOT verified OR (owner_id, name, category_id, city_id) IS NOT NULL)
 );
+
+CREATE FUNCTION first_picture(media jsonb) RETURNS text IMMUTABLE LANGUAGE sql AS $$
+    SELECT jsonb_path_query_first(media, '$[*] ? (@.kind == "image").path') #>> '{}'
+$$;
 
 CREATE TABLE offers (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -71,8 +76,7 @@ CREATE TABLE offers (
     recent_booking_count integer NOT NULL DEFAULT 0,
     rating_count integer NOT NULL DEFAULT 0,
     rating_sum integer NOT NULL DEFAULT 0,
-    image_path text GENERATED ALWAYS AS
-        (jsonb_path_query_first(media, '$[*] ? (@.kind == "image").path') #>> '{}') STORED,
+    image_path text GENERATED ALWAYS AS (first_picture(media)) STORED,
     changed_city_id uuid GENERATED ALWAYS AS ((changes ->> 'cityId')::uuid) STORED REFERENCES cities,
     changed_category_id uuid GENERATED ALWAYS AS ((changes ->> 'categoryId')::uuid) STORED REFERENCES categories,
 

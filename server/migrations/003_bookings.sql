@@ -82,9 +82,18 @@ CREATE TABLE bookings (
 );
 CREATE UNIQUE INDEX ON bookings (payment_id) WHERE payment_id IS NOT NULL;
 CREATE INDEX ON bookings (user_id, happens_at, id);
-CREATE INDEX ON bookings (vendor_id, status, happens_at, id);
+CREATE INDEX ON bookings (vendor_id) WHERE status IN ('pending', 'confirmed');
 CREATE INDEX ON bookings (offer_id, date);
 CREATE INDEX ON bookings (created_at) WHERE recent;
+
+-- A vendor's list runs: waiting for an answer, then being served, both soonest first, then the
+-- finished, newest first. One number holds that order, so that an index can.
+CREATE FUNCTION serving_order(status text, happens_at timestamptz) RETURNS bigint IMMUTABLE LANGUAGE sql AS $$
+    SELECT CASE status WHEN 'pending' THEN 1 WHEN 'confirmed' THEN 2 WHEN 'delivered' THEN 2 ELSE 4 END * 100000000000
+        + CASE WHEN status IN ('completed', 'cancelled') THEN -1 ELSE 1 END
+        * date_part('epoch', happens_at AT TIME ZONE 'UTC')::bigint
+$$;
+CREATE INDEX ON bookings (vendor_id, serving_order(status, happens_at), id);
 
 CREATE VIEW taken_places AS
 SELECT offer_id, date, time, units FROM bookings WHERE status <> 'cancelled'

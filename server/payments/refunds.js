@@ -4,7 +4,7 @@ import { askProvider } from './provider.js';
 
 const LONGEST_DELAY_SECONDS = 60 * 60;
 
-export const queueRefund = (tx, paymentId, delaySeconds = 0) =>
+const queueRefund = (tx, paymentId, delaySeconds = 0) =>
     enqueue(tx, 'sendRefund', { paymentId }, { key: `refund ${paymentId}`, delaySeconds, urgent: true });
 
 /** Gives a charge back in full. However often it is called, one refund starts. */
