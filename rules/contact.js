@@ -4,11 +4,14 @@ import { toPlainCharacters } from './text.js';
 // Leaves out every character that could add a recipient or a header to a mail.
 const MAIL_ADDRESS =
     /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
+const STRAY_DOT = /^\.|\.[.@]/;
 const PHONE_CHARACTERS = /^\(?\+?[\d ().\-/]+$/;
 
 export function readEmail(typed) {
-    const value = toPlainCharacters(typed).toLowerCase();
-    if (value.length <= LIMITS.email && MAIL_ADDRESS.test(value)) return { value };
+    const value = toPlainCharacters(typed)
+        .toLowerCase()
+        .replace(/^mailto:/, '');
+    if (value.length <= LIMITS.email && MAIL_ADDRESS.test(value) && !STRAY_DOT.test(value)) return { value };
     return { error: 'Enter an e-mail address like name@example.com.' };
 }
 

@@ -19,6 +19,7 @@ const GROUPED_AMOUNTS = [
     /^(\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/,
     /^(\d{1,3}(?:\.\d{3})+)(?:,(\d*))?$/,
 ];
+const COMMA_OF_EITHER_KIND = /^\D*[1-9]\d{0,2},\d{3}\D*$/;
 
 function splitAmount(typed) {
     const text = toPlainCharacters(typed).replace(/^\p{Sc}\s*|\s*\p{Sc}$/u, '');
@@ -51,8 +52,10 @@ export function readPrice(typed, currency) {
 
 /** Reads a search's lowest or highest price, which has no currency, into a decimal string. Blank sets none. */
 export function readPriceBound(typed) {
-    if (!toPlainCharacters(typed)) return { value: null };
-    const { whole, fraction } = splitAmount(typed);
+    const text = toPlainCharacters(typed);
+    if (!text) return { value: null };
+    if (COMMA_OF_EITHER_KIND.test(text)) return { error: 'Leave out any thousands mark.' };
+    const { whole, fraction } = splitAmount(text);
     if ((!whole && !fraction) || whole.length > 12 || fraction.length > 4)
         return { error: 'Enter a price like 12.50.' };
     return { value: `${Number(whole)}${fraction && `.${fraction}`}` };

@@ -2,10 +2,12 @@
 // Forms and routes call the same readers, so each input's rule is written once.
 import { LIMITS } from './limits.js';
 
-const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]/gu;
+// Control characters, and half of an emoji that was cut through.
+const NOT_TEXT = /[^\P{Cc}\n\t]|[\ud800-\udfff]/gu;
 // Contact cards and chat apps wrap what is copied in direction marks and zero-width spaces.
 const INVISIBLE_MARKS = /\p{Cf}/gu;
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const ARABIC_DECIMAL_MARK = /\u066b/g;
 const FIRST_IDEOGRAPH = '\u3400';
 
 export const countCharacters = (text) => [...text].length;
@@ -16,12 +18,13 @@ export const toPlainCharacters = (typed) =>
         .normalize('NFKC')
         .replace(INVISIBLE_MARKS, '')
         .replace(ARABIC_DIGITS, (digit) => digit.charCodeAt(0) % 16)
+        .replace(ARABIC_DECIMAL_MARK, '.')
         .trim();
 
 /** `missing` is the message for empty text. Without one, empty text is fine. */
 export function readText(typed, { max, missing }) {
-    const value = (typed ?? '').replace(CONTROL_CHARACTERS, '').normalize('NFC').trim();
-    if (!value && missing) return { error: missing };
+    const value = (typed ?? '').replace(NOT_TEXT, '').normalize('NFC').trim();
+    if (!toPlainCharacters(value)) return missing ? { error: missing } : { value: '' };
     if (countCharacters(value) > max) return { error: `Use at most ${max} characters.` };
     return { value };
 }
