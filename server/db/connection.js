@@ -6,6 +6,8 @@ import { SetupError } from '../settings.js';
 pg.defaults.user ??= userInfo().username;
 
 const CONNECT_TIMEOUT_MS = 5000;
+// For a connection that has gone silent, where PostgreSQL's own timeouts cannot reach us.
+const ANSWER_TIMEOUT_MS = 12_000;
 
 function adviceFor(error, { host, port, user, database }) {
     if (error.code === '3D000')
@@ -18,9 +20,19 @@ function adviceFor(error, { host, port, user, database }) {
     return `PostgreSQL does not answer at ${host}:${port}. Start it, or set DATABASE_URL to where it runs.`;
 }
 
+function clientFor(connectionString) {
+    try {
+        return new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+    } catch (cause) {
+        throw new SetupError(
+            `Set DATABASE_URL to an address that can be read (${cause.message}). Percent-encode any / ? or # in its password.`,
+        );
+    }
+}
+
 /** Runs `work` on a connection of its own, for setup. A failure to connect says what to do. */
 export async function withConnection(connectionString, work) {
-    const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+    const client = clientFor(connectionString);
     try {
         await client.connect().catch((cause) => {
             throw new SetupError(adviceFor(cause, client), { cause });
@@ -32,7 +44,12 @@ export async function withConnection(connectionString, work) {
 }
 
 export function createPool(connectionString, options) {
-    const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, ...options });
+    const pool = new pg.Pool({
+        connectionString,
+        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        query_timeout: ANSWER_TIMEOUT_MS,
+        ...options,
+    });
     // A lost connection fails its query and leaves the pool. Unheard, its event would end the process.
     const ignore = () => {};
     return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

@@ -28,10 +28,13 @@ const toCamelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUppe
 
 // Each distinct text is prepared once per connection, so pass lists as one array value: = ANY($1).
 const statements = new Map();
+// Filters combine into thousands of texts, and each prepared one holds memory in every connection.
+const MOST_PREPARED = 500;
 
 function statementFor(text) {
-    if (!statements.has(text)) statements.set(text, { name: `s${statements.size}` });
-    return statements.get(text);
+    if (!statements.has(text) && statements.size < MOST_PREPARED)
+        statements.set(text, { name: `s${statements.size}` });
+    return statements.get(text) ?? {};
 }
 
 function queriesOn(connection) {
@@ -61,7 +64,6 @@ export function openDatabase(connectionString) {
         max: 10,
         lock_timeout: 5000,
         statement_timeout: 10_000,
-        query_timeout: 12_000,
         idle_in_transaction_session_timeout: 15_000,
         options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
     });

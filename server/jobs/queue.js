@@ -11,6 +11,10 @@ export const enqueue = (tx, task, payload, { delaySeconds = 0, key = null, urgen
             ${task}, ${payload}, job_key => ${key}, priority => ${urgent ? -1 : 0},
             run_at => now() + make_interval(secs => ${delaySeconds}))`);
 
+/** Frees the jobs that a stopped pool of workers could not hand back. */
+export const freeJobsOf = (db, poolId) =>
+    db.run(sql`SELECT graphile_worker.force_unlock_workers(${[poolId]})`);
+
 /**
  * Frees the jobs of a server that died, which the queue would otherwise leave locked for four hours.
  * Every task gives up well within this time, and is safe to run twice.

@@ -2,7 +2,7 @@ import { forgetOldSignIns } from '../accounts/signIn.js';
 import { mailBookingNews } from '../bookings/mails.js';
 import { ageOutBookings } from '../bookings/popularity.js';
 import { deleteFiles } from '../media/uploads.js';
-import { settleUnfinishedPayment } from '../payments/holds.js';
+import { settleUnfinishedPayment, undoAbandonedCharge } from '../payments/holds.js';
 import { sendRefund } from '../payments/refunds.js';
 import { mailDecision, mailReportOutcome } from '../trust/mails.js';
 import { freeOrphanedJobs } from './queue.js';
@@ -16,6 +16,7 @@ export const QUEUED_TASKS = {
     mailReportOutcome,
     sendRefund,
     settleUnfinishedPayment,
+    undoAbandonedCharge,
 };
 
 export const EVERY_MINUTE_TASKS = {

@@ -37,25 +37,31 @@ export async function endHold(tx, payment, state, providerMessage = null) {
         WHERE id = ${payment.id} RETURNING *`);
 }
 
-/** Releases a hold that no request finished, and gives back whatever it charged. */
-export async function settleUnfinishedPayment(context, { paymentId }) {
+/**
+ * Releases a hold that no request finished. Asking the provider is a job of its own, so that one that
+ * hangs does not keep the holds behind this one waiting.
+ */
+export async function settleUnfinishedPayment({ db }, { paymentId }) {
+    const { state, offerId } = await getPayment(db, paymentId);
+    if (state !== 'held') return;
+    await db.transaction(async (tx) => {
+        await lockOffer(tx, offerId);
+        const payment = await getPayment(tx, paymentId);
+        if (payment.state !== 'held') return;
+        await endHold(tx, payment, 'abandoned');
+        await enqueue(tx, 'undoAbandonedCharge', { paymentId }, { urgent: true });
+    });
+}
+
+/** Gives back whatever a released hold had charged. */
+export async function undoAbandonedCharge(context, { paymentId }) {
     const { db } = context;
-    let payment = await getPayment(db, paymentId);
-    if (payment.state === 'held') {
-        payment = await db.transaction(async (tx) => {
-            await lockOffer(tx, payment.offerId);
-            const current = await getPayment(tx, paymentId);
-            return current.state === 'held' ? endHold(tx, current, 'abandoned') : current;
-        });
-    }
+    const payment = await getPayment(db, paymentId);
     if (payment.state !== 'abandoned') return;
 
     // Repeating the charge under its key is how a provider is asked what became of it.
     const outcome = await charge(context, payment);
     if (!outcome) throw new Error('The outcome of the charge is still unknown');
-    if (outcome.ok) await db.transaction((tx) => startRefund(tx, paymentId));
-    else
-        await db.run(
-            sql`UPDATE payments SET state = 'declined' WHERE id = ${paymentId} AND state = 'abandoned'`,
-        );
+    if (outcome.ok) return db.transaction((tx) => startRefund(tx, paymentId));
+    await db.run(sql`UPDATE payments SET state = 'declined' WHERE id = ${paymentId} AND state = 'abandoned'`);
 }

@@ -21,6 +21,7 @@ export async function askProvider({ payments, log }, operation, { paymentRef, am
             key,
         });
         const { ok, message } = await pTimeout(Promise.resolve(answer), { milliseconds: ANSWER_WITHIN_MS });
+        if (typeof ok !== 'boolean') throw new TypeError('The answer says neither yes nor no');
         return { ok, message };
     } catch (error) {
         log.warn({ operation, key, err: error }, 'The payment provider did not answer');
