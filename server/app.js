@@ -9,8 +9,9 @@ import { bookingRoutes } from './bookings/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
 import { curationRoutes } from './curation/routes.js';
 import { guardRoutes } from './http/access.js';
-import { replyWithError } from './http/errorReply.js';
+import { replyToUnparsed, replyWithError } from './http/errorReply.js';
 import { notFound, tooMany } from './http/errors.js';
+import { addCommonHooks } from './http/hooks.js';
 import { openApiOptions } from './http/openApi.js';
 import { serviceRoutes } from './http/routes.js';
 import { mediaRoutes } from './media/routes.js';
@@ -36,13 +37,6 @@ const SUBJECTS = [
     curationRoutes,
 ];
 
-/** A route's schema names its one success status, so its handler need not. */
-function useDeclaredStatus(request, reply, done) {
-    const [status = 200] = Object.keys(request.routeOptions.schema?.response ?? {});
-    reply.code(status);
-    done();
-}
-
 /** Builds the API without listening. `context` is `{ settings, log, db, mail, payments }`. */
 export async function buildApp(context) {
     const { settings, log } = context;
@@ -52,13 +46,13 @@ export async function buildApp(context) {
         trustProxy: settings.trustProxy,
         bodyLimit: 256 * 1024,
         frameworkErrors: replyWithError,
+        clientErrorHandler: replyToUnparsed,
+        // A request that slips in during shutdown is served, since the database closes last.
+        return503OnClosing: false,
     });
     app.setValidatorCompiler(validatorCompiler);
     app.setSerializerCompiler(serializerCompiler);
     app.setErrorHandler(replyWithError);
-    app.setNotFoundHandler(() => {
-        throw notFound('There is nothing at this address.');
-    });
 
     await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
     await app.register(cors, {
@@ -73,7 +67,10 @@ export async function buildApp(context) {
     await app.register(swagger, openApiOptions(settings));
 
     guardRoutes(app, context);
-    app.addHook('preHandler', useDeclaredStatus);
+    addCommonHooks(app);
+    app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
+        throw notFound('There is nothing at this address.');
+    });
     for (const routes of SUBJECTS) app.register(async (scope) => routes(scope, context));
     return app;
 }

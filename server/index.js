@@ -1,3 +1,4 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { buildApp } from './app.js';
 import { openDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
@@ -6,6 +7,26 @@ import { createLog } from './log.js';
 import { createSmtpMail } from './mail/smtp.js';
 import { readSettings, SetupError } from './settings.js';
 
+async function prepareMediaDir({ mediaDir }) {
+    try {
+        await mkdir(mediaDir, { recursive: true });
+        await access(mediaDir, constants.W_OK);
+    } catch (cause) {
+        throw new SetupError(`Cannot write to ${mediaDir} (${cause.code}). Set MEDIA_DIR to another folder.`);
+    }
+}
+
+async function listen(app, { host, port }) {
+    await app.ready();
+    await app.listen({ host, port }).catch(({ code }) => {
+        throw new SetupError(
+            code === 'EADDRINUSE'
+                ? `Port ${port} is taken. Stop what is using it, or set PORT to another.`
+                : `Cannot listen on ${host}:${port} (${code}). Check HOST and PORT.`,
+        );
+    });
+}
+
 /**
  * Migrates, listens and works the job queue. Mail defaults to SMTP. Without `payments`, the server
  * takes cash only.
@@ -13,29 +34,28 @@ import { readSettings, SetupError } from './settings.js';
 export async function startServer({ mail, payments } = {}, env = process.env) {
     const settings = readSettings(env, { needsSmtp: !mail });
     const log = createLog(settings);
+    await prepareMediaDir(settings);
     await migrate(settings.databaseUrl);
 
     const db = openDatabase(settings.databaseUrl);
     const smtp = mail ? null : createSmtpMail(settings);
     const context = { settings, log, db, mail: mail ?? smtp, payments };
     const app = await buildApp(context);
-    const worker = await startWorker(context);
+    let worker;
 
     async function close() {
         await app.close();
-        await worker.stop();
+        await worker?.stop();
         smtp?.close();
         await db.close();
     }
 
     try {
-        await app.listen({ host: settings.host, port: settings.port });
+        await listen(app, settings);
+        worker = await startWorker(context);
     } catch (error) {
         await close();
-        if (error.code !== 'EADDRINUSE') throw error;
-        throw new SetupError(
-            `Port ${settings.port} is taken. Stop what is using it, or set PORT to another.`,
-        );
+        throw error;
     }
     return { close };
 }

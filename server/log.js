@@ -8,7 +8,8 @@ const describeError = (error) => ({
     constraint: error?.constraint,
     smtpStatus: error?.responseCode,
     at: error?.stack
-        ?.split('\n')
+        ?.replace(error.message, '')
+        .split('\n')
         .filter((line) => line.startsWith('    at '))
         .map((line) => line.trim()),
     cause: error?.cause && describeError(error.cause),

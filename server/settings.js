@@ -15,6 +15,15 @@ function readProxies(text) {
     return /^\d+$/.test(text) ? (address, hop) => hop < Number(text) : commaList(text);
 }
 
+const proxy = z.union([
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+const namesOnlyProxies = (trust) => !Array.isArray(trust) || z.array(proxy).safeParse(trust).success;
+
 const serverSettings = z.object({
     DATABASE_URL: z
         .string()
@@ -26,7 +35,12 @@ const serverSettings = z.object({
     MEDIA_DIR: z.string().describe('the folder that keeps uploads'),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(1).max(65535).default(4000).describe('a port from 1 to 65535'),
-    TRUST_PROXY: z.string().default('false').transform(readProxies),
+    TRUST_PROXY: z
+        .string()
+        .default('false')
+        .transform(readProxies)
+        .refine(namesOnlyProxies)
+        .describe('true, false, the number of proxies, or their addresses with commas between'),
     CORS_ORIGINS: z.string().default('').transform(commaList),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(600).describe('a whole number above 0'),
     LOG_LEVEL: z

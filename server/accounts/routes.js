@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { allow, limitedTo, tokenOf } from '../http/access.js';
 import * as input from '../http/input.js';
 import * as output from '../http/output.js';
@@ -19,7 +20,8 @@ export function accountRoutes(app, context) {
             body: schemas.codeRequest,
             response: { 200: schemas.codeSent },
         },
-        handler: ({ body, ip }) => sendCode(context, body.email, ip).then(() => ({ sent: true })),
+        handler: ({ body, ip }) =>
+            sendCode(context, body.email, normalizeIP(ip)).then(() => ({ sent: true })),
     });
 
     app.post('/auth/token', {

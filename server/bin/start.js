@@ -1,8 +1,5 @@
 import { startServer } from '../index.js';
 import { runCommand } from './runCommand.js';
+import { serveUntilStopped } from './serveUntilStopped.js';
 
-await runCommand(async () => {
-    const { close } = await startServer();
-    await new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
-    await close();
-});
+await runCommand(async () => serveUntilStopped(await startServer()));

@@ -18,7 +18,7 @@ export const positionQuery = z.object({
 export const dayRange = z
     .object({ from: input.day, to: input.day })
     .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The last day cannot be before the first.' })
-    .refine(({ from, to }) => !(daysBetween(from, to) >= LIMITS.availabilityDays), {
+    .refine(({ from, to }) => daysBetween(from, to) < LIMITS.availabilityDays, {
         path: ['to'],
         error: `Ask for at most ${LIMITS.availabilityDays} days.`,
     });

@@ -1,3 +1,4 @@
+import { STATUS_CODES } from 'node:http';
 import { DatabaseUnavailable, FOREIGN_KEY_VIOLATION } from '../db/database.js';
 import { conflict, invalid, Refusal, unavailable } from './errors.js';
 
@@ -38,4 +39,23 @@ export function replyWithError(error, request, reply) {
     const { statusCode, code, message, fields } = toRefusal(error);
     if (statusCode >= 500) request.log.error({ req: request, err: error }, 'Request failed');
     return reply.code(statusCode).send({ code, message, fields });
+}
+
+const PARSER_REFUSALS = {
+    ERR_HTTP_REQUEST_TIMEOUT: [408, 'too_slow', 'This request took too long to arrive.'],
+    HPE_HEADER_OVERFLOW: [431, ...FRAMEWORK_REFUSALS[413]],
+};
+
+/** The same reply for what never became a request, and so has only a socket to answer on. */
+export function replyToUnparsed(error, socket) {
+    const [status, code, message] = PARSER_REFUSALS[error.code] ?? [400, ...UNREADABLE];
+    const body = JSON.stringify({ code, message });
+    const head = [
+        `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+        'Connection: close',
+        'Content-Type: application/json',
+        `Content-Length: ${body.length}`,
+    ];
+    if (socket.writable) socket.write([...head, '', body].join('\r\n'));
+    socket.destroy();
 }

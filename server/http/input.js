@@ -28,16 +28,19 @@ export const clearableText = (max) => clearable((typed) => readText(typed, { max
 export const wholeNumber = (min, max) =>
     z.int(`Enter a whole number from ${min} to ${max}.`).min(min).max(max);
 
-const inOurEra = [(value) => value >= '2000' && value < '3000', 'Choose a year from 2000 to 2999.'];
+const inOurEra = [
+    (value) => value >= '2000' && value < '3000',
+    { error: 'Choose a year from 2000 to 2999.', abort: true },
+];
 
 export const id = z.guid('That is not a valid id.').toLowerCase();
 export const email = readWith(readEmail);
 export const phone = readWith(readPhone);
 export const count = wholeNumber(1, LIMITS.count);
-export const day = z.iso.date('Give a day as YYYY-MM-DD.').refine(...inOurEra);
+export const day = z.iso.date({ error: 'Give a day as YYYY-MM-DD.', abort: true }).refine(...inOurEra);
 export const time = z.iso.time({ precision: -1, error: 'Give a time as HH:mm.' });
 export const instant = z.iso
-    .datetime({ offset: true, error: 'Give an instant in ISO 8601.' })
+    .datetime({ offset: true, error: 'Give an instant in ISO 8601.', abort: true })
     .refine(...inOurEra)
     .transform((value) => new Date(value).toISOString());
 /** Only its currency says how to read an amount, so the logic that knows it calls `readAmount`. */
