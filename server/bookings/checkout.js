@@ -1,4 +1,4 @@
-import { lockOffer } from '../db/locks.js';
+import { lockCheckout, lockOffer } from '../db/locks.js';
 import { sql } from '../db/sql.js';
 import { digest } from '../digest.js';
 import { conflict, Refusal, signedOut, unavailable } from '../http/errors.js';
@@ -41,7 +41,8 @@ async function whyNotForSale(tx, offerId) {
 
 /** Takes the stock or places. With nothing due now, that is the booking; otherwise it is a hold. */
 async function reserve(context, tx, attempt, request) {
-    // The lock comes first, so that the second of a double tap waits and then finds the first.
+    // The locks come first, so that the second of a double tap waits and then finds the first.
+    await lockCheckout(tx, attempt);
     const offer = await lockOffer(tx, request.offerId);
     const earlier = await earlierProgress(tx, attempt);
     if (earlier) return earlier;
@@ -53,11 +54,15 @@ async function reserve(context, tx, attempt, request) {
     return { payment: await openPayment(tx, booking, request.paymentRef) };
 }
 
+const bookingPaidBy = (tx, paymentId) =>
+    tx.one(sql`SELECT id AS booking_id FROM bookings WHERE payment_id = ${paymentId}`);
+
 /** Turns a hold into a booking, or releases it, now that the provider has answered. */
 async function settle(tx, attempt, { id: paymentId, offerId }, outcome) {
+    await lockCheckout(tx, attempt);
     const stillPublic = await lockOffer(tx, offerId);
     const payment = await getPayment(tx, paymentId);
-    if (payment.state === 'paid') return earlierProgress(tx, attempt);
+    if (payment.state === 'paid') return bookingPaidBy(tx, paymentId);
     if (payment.state !== 'held') return { payment };
     if (!outcome.ok) return { payment: await endHold(tx, payment, 'declined', outcome.message) };
     if (!stillPublic || !payment.userId) {

@@ -7,7 +7,7 @@ import { BOOKING_ROWS, presentBooking } from './reading.js';
 function matchesReference(typed) {
     const characters = toPlainCharacters(typed)
         .toUpperCase()
-        .replace(/[\s\p{Pd}]/gu, '');
+        .replace(/[\s\p{Pd}#.,]/gu, '');
     return sql`AND strpos(replace(reference, '-', ''), ${characters}) > 0`;
 }
 

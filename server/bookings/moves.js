@@ -26,10 +26,12 @@ function checkMove(booking, side, action) {
     if (!move.by.includes(side)) throw notAllowed();
     const { actions, blocked } = bookingOptions(booking, side, Date.now());
     if (actions.includes(action)) return;
-    throw conflict(
-        'status_changed',
-        blocked[action] ?? `A ${booking.status} ${booking.kind} cannot be ${move.to}.`,
-    );
+    const { kind, status } = booking;
+    const wrongStatus =
+        status === move.to
+            ? `This ${kind} is already ${status}.`
+            : `A ${status} ${kind} cannot be ${move.to}.`;
+    throw conflict('status_changed', blocked[action] ?? wrongStatus);
 }
 
 export async function moveBooking(context, user, bookingId, action, reason) {

@@ -11,7 +11,6 @@ const NEEDED_FIELDS = {
         recipient: 'Enter who the order is for.',
         phone: 'Enter a phone number.',
         address: 'Enter the delivery address.',
-        cityId: 'Choose the delivery city.',
     },
 };
 
@@ -62,8 +61,8 @@ async function reservationTerms(tx, offer, { date, time, people, note }) {
 
 async function orderTerms(tx, offer, { quantity, recipient, phone, address, cityId }) {
     if (quantity > (offer.stock ?? quantity)) throw tooFewLeft(offer.stock, 'item');
-    if (cityId !== offer.cityId) await requireCity(tx, cityId);
-    return { kind: 'order', units: quantity, recipient, phone, address, cityId };
+    if (cityId && cityId !== offer.cityId) await requireCity(tx, cityId);
+    return { kind: 'order', units: quantity, recipient, phone, address, cityId: cityId ?? offer.cityId };
 }
 
 /** Checks a request against its locked offer, and gives the terms that the booking will keep. */

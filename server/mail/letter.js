@@ -19,7 +19,8 @@ export function letter({ to, subject, paragraphs, facts = {} }) {
     const factLines = rows.map(([label, value]) => `${label}: ${value}`).join('\n');
     return {
         to,
-        subject: title,
+        // A mail app would decode what follows "=?" into text that no admin has seen.
+        subject: title.replaceAll('=?', '= ?'),
         text: [...paragraphs, factLines, 'Townpick'].filter(Boolean).join('\n\n'),
         html: `<!doctype html>
 <html lang="en"><body style="margin:0;padding:24px 12px;background:#F8FAFC;color:#0F172A;font:15px/1.5 Poppins,Helvetica,Arial,sans-serif">

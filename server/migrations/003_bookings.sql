@@ -89,9 +89,9 @@ CREATE INDEX ON bookings (created_at) WHERE recent;
 -- A vendor's list runs: waiting for an answer, then being served, both soonest first, then the
 -- finished, newest first. One number holds that order, so that an index can.
 CREATE FUNCTION serving_order(status text, happens_at timestamptz) RETURNS bigint IMMUTABLE LANGUAGE sql AS $$
-    SELECT CASE status WHEN 'pending' THEN 1 WHEN 'confirmed' THEN 2 WHEN 'delivered' THEN 2 ELSE 4 END * 100000000000
+    SELECT CASE status WHEN 'pending' THEN 1 WHEN 'confirmed' THEN 2 WHEN 'delivered' THEN 2 ELSE 4 END * 1e14::bigint
         + CASE WHEN status IN ('completed', 'cancelled') THEN -1 ELSE 1 END
-        * date_part('epoch', happens_at AT TIME ZONE 'UTC')::bigint
+        * (1000 * date_part('epoch', happens_at AT TIME ZONE 'UTC'))::bigint
 $$;
 CREATE INDEX ON bookings (vendor_id, serving_order(status, happens_at), id);
 
