@@ -31,12 +31,13 @@ function sampleOf(cards) {
         UNION ALL (${cards} AND o.id < ${start} ORDER BY o.id ${ONE_ROW}) ${ONE_ROW}`;
 }
 
-const inFavouriteCategories = (cards, { viewed, userId }) => sql`
+/** What the device has viewed and the account has booked, as an array of offer ids. */
+const seenOffers = (viewed, userId) => sql`${viewed}::uuid[] || ARRAY(
+    SELECT offer_id FROM bookings WHERE user_id = ${userId} ORDER BY happens_at DESC LIMIT 100)`;
+
+const inFavouriteCategories = (cards, seen) => sql`
     SELECT card.* FROM (
-        SELECT category_id, count(*) AS interest
-        FROM unnest(${viewed}::uuid[] || ARRAY(
-            SELECT offer_id FROM bookings WHERE user_id = ${userId} ORDER BY happens_at DESC LIMIT 100
-        )) AS seen (id)
+        SELECT category_id, count(*) AS interest FROM unnest(${seen}) AS seen (id)
         JOIN offers USING (id) GROUP BY category_id ORDER BY interest DESC
     ) favourite, LATERAL (${sampleOf(sql`${cards} AND o.category_id = favourite.category_id`)}) card
     ORDER BY favourite.interest DESC ${ONE_ROW}`;
@@ -54,16 +55,16 @@ async function readLists({ db, settings }, queries) {
 const withoutRepeats = (cards) => [...new Map(cards.map((card) => [card.id, card])).values()];
 
 async function readRows(context, { cityId, viewed, userId }) {
-    const hasViewed = viewed.length > 0;
-    const unviewed = sql`${cardsOnSale(cityId)} ${when(hasViewed, sql`AND o.id <> ALL (${viewed})`)}`;
+    const seen = (viewed.length > 0 || userId) && seenOffers(viewed, userId);
+    const unseen = sql`${cardsOnSale(cityId)} ${when(seen, sql`AND o.id <> ALL (${seen})`)}`;
     const { favourites, others, ...rows } = await readLists(context, {
         picks: picked(cityId),
         new: newest(cityId),
         popular: mostBooked(cityId),
-        favourites: (hasViewed || userId) && inFavouriteCategories(unviewed, { viewed, userId }),
-        others: sampleOf(unviewed),
+        favourites: seen && inFavouriteCategories(unseen, seen),
+        others: sampleOf(unseen),
     });
-    if (hasViewed && others.length === 0) {
+    if (seen && others.length === 0) {
         return { ...rows, ...(await readLists(context, { discover: sampleOf(cardsOnSale(cityId)) })) };
     }
     return { ...rows, discover: withoutRepeats([...favourites, ...others]).slice(0, ROW_LENGTH) };

@@ -1,6 +1,7 @@
-import { DateTime } from 'luxon';
+import { DateTime, Info } from 'luxon';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const MINUTE_MS = 60 * 1000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const addDays = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
@@ -11,27 +12,43 @@ export const endOfDay = (day, zone) => DateTime.fromISO(day, { zone }).endOf('da
 
 export const dayOf = (instant, zone) => instant && DateTime.fromISO(instant, { zone }).toISODate();
 
-/** A weekly slot on one date, or nothing where a clock change skips its start. */
-function occurrence({ start, end, capacity }, date, zone) {
-    const starts = DateTime.fromISO(`${date}T${start}`, { zone });
-    if (!starts.toISO().startsWith(`${date}T${start}`)) return [];
-    const ends = DateTime.fromISO(`${end < start ? addDays(date, 1) : date}T${end}`, { zone });
-    return {
-        date,
-        time: start,
-        endTime: end,
-        startsAt: starts.toJSDate().toISOString(),
-        endsAt: ends.toJSDate().toISOString(),
-        capacity,
+/**
+ * Reads wall-clock times on a date and the next. A time that comes twice means the first, and one that
+ * is `skipped` is read as if the clocks had not changed. Looking up an offset is slow, so each time
+ * has a look-up of its own only around a clock change.
+ */
+function clockAround(date, zone) {
+    const [before, after] = [-1, 3].map((days) => zone.offset(Date.parse(date) + days * DAY_MS));
+    return (day, time) => {
+        const instantAt = (offset) => Date.parse(`${day}T${time}Z`) - offset * MINUTE_MS;
+        const fits = (offset) => before === after || zone.offset(instantAt(offset)) === offset;
+        const offset = [before, after].find(fits);
+        return {
+            instant: new Date(instantAt(offset ?? before)).toISOString(),
+            skipped: offset === undefined,
+        };
     };
+}
+
+/** Weekly slots on one date, less any whose start a clock change skips. */
+function occurrences(slots, date, zone) {
+    if (slots.length === 0) return [];
+    const readClock = clockAround(date, zone);
+    return slots.flatMap(({ start, end, capacity }) => {
+        const starts = readClock(date, start);
+        if (starts.skipped) return [];
+        const ends = readClock(end < start ? addDays(date, 1) : date, end);
+        return { date, time: start, endTime: end, startsAt: starts.instant, endsAt: ends.instant, capacity };
+    });
 }
 
 /** The offer's slots from one day to another, inclusive, that are open for booking at `now`. */
 export function openSlots(offer, { from, to }, now) {
+    const zone = Info.normalizeZone(offer.timeZone);
     const slots = offer.slots.toSorted((a, b) => a.start.localeCompare(b.start));
     const slotsOn = (date) => slots.filter(({ weekday }) => weekday === new Date(date).getUTCDay());
     return Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) => addDays(from, offset))
         .filter((date) => date >= (offer.firstDay ?? date) && !offer.closedDates.includes(date))
-        .flatMap((date) => slotsOn(date).flatMap((slot) => occurrence(slot, date, offer.timeZone)))
+        .flatMap((date) => occurrences(slotsOn(date), date, zone))
         .filter(({ startsAt }) => Date.parse(startsAt) > now && startsAt < offer.expiresAt);
 }

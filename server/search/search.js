@@ -5,7 +5,7 @@ import { mapPage, pageOf } from '../db/page.js';
 import { sql, when } from '../db/sql.js';
 import { usableMethods } from '../payments/provider.js';
 import { correctionsOf } from './typos.js';
-import { queryWords } from './words.js';
+import { finishedWords, queryWords } from './words.js';
 
 const NO_MATCHES = { items: [], nextCursor: null, total: 0, totalIsCapped: false };
 
@@ -35,15 +35,16 @@ const conditionsOf = (context, filters) => sql`
 
 const ALL_OFFERS = sql`SELECT ${CARD_COLUMNS}, o.published_at FROM public_offers o WHERE true`;
 
-const startsOf = (words) => words.map((word) => `'${word}':*`);
-
-/** Offers that have every term of at least one reading. The weights run from description to title. */
+/**
+ * Offers that have every term of at least one reading. The weights run from description to title, too
+ * far apart for many matches in one field to outweigh one in the next.
+ */
 function offersMatching(readings) {
     const required = readings.map((terms) => terms.join(' & ')).join(' | ');
     const ranked = readings.flat().join(' | ');
     return sql`
         SELECT ${CARD_COLUMNS}, o.published_at,
-            (ts_rank('{0.001, 0.01, 0.1, 1}', w.words, ${ranked}::tsquery) * 1e6)::integer AS rank
+            (ts_rank('{0, 0.0001, 0.01, 1}', w.words, ${ranked}::tsquery) * 1e6)::integer AS rank
         FROM public_offers o JOIN offer_words w ON w.offer_id = o.id
         WHERE w.words @@ ${required}::tsquery`;
 }
@@ -66,7 +67,10 @@ export async function searchOffers(context, { q, sort, cursor, limit, ...filters
     const words = queryWords(q);
     if (words.length === 0) return NO_MATCHES;
 
-    const asTyped = offersMatching([startsOf(words)]);
+    const finished = finishedWords(q);
+    const termFor = (word) => (finished.includes(word) ? `'${word}'` : `'${word}':*`);
+
+    const asTyped = offersMatching([words.map(termFor)]);
     const page = await pageFrom(asTyped);
     if (page.items.length > 0) return page;
     // A later page can be empty although earlier ones matched.
@@ -75,6 +79,8 @@ export async function searchOffers(context, { q, sort, cursor, limit, ...filters
     const corrections = await correctionsOf(db, words);
     if (corrections.length === 0) return page;
     return pageFrom(
-        offersMatching(corrections.map(({ corrected, others }) => [`'${corrected}':A`, ...startsOf(others)])),
+        offersMatching(
+            corrections.map(({ corrected, others }) => [`'${corrected}':A`, ...others.map(termFor)]),
+        ),
     );
 }

@@ -1,7 +1,7 @@
 import { sql } from '../db/sql.js';
 
 // One slip in a shorter word could mean almost anything.
-const SHORTEST_CORRECTED = 4;
+const SHORTEST_CORRECTED = 3;
 const MOST_WORDS_CORRECTED = 6;
 
 /** LIKE patterns for a letter missing, wrong, extra or swapped with its neighbour. */

@@ -1,11 +1,8 @@
 // Letters that Unicode does not take apart into a base and an accent.
+const STROKED = 'ⱥƀȼđðɇǥħɨɉłƚøᵽɍŧʉɏƶ';
+const UNSTROKED = 'abcddeghijlloprtuyz';
 const PLAIN_LETTERS = {
-    ø: 'o',
-    ł: 'l',
-    đ: 'd',
-    ð: 'd',
-    ħ: 'h',
-    ŧ: 't',
+    ...Object.fromEntries(Array.from(STROKED, (letter, index) => [letter, UNSTROKED[index]])),
     ı: 'i',
     ß: 'ss',
     æ: 'ae',
@@ -15,10 +12,11 @@ const PLAIN_LETTERS = {
 };
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-// Latin, Greek and Cyrillic accents, and the optional vowel points of Hebrew and Arabic. Other
-// scripts' marks are part of the spelling.
-const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\p{Variation_Selector}|\p{Cf}/gu;
-const APOSTROPHES = /[‘’‛ʼ′`´]/g;
+// Latin, Greek and Cyrillic accents, the optional points of Hebrew and Arabic, and the stroke that
+// stretches an Arabic word. Other scripts' marks are part of the spelling.
+const OPTIONAL_MARKS =
+    /[\u0300-\u036f]|[\p{M}&&[\p{scx=Hebrew}\p{scx=Arabic}]]|\u0640|\p{Variation_Selector}|\p{Cf}/gv;
+const APOSTROPHES = /[‘’‛ʻʼ′`´]/g;
 
 const UNSPACED_SCRIPTS = [
     'Han',
@@ -52,18 +50,27 @@ const fold = (text) =>
 // Where no spaces show the words, every pair of neighbours stands for one, and so does the last character.
 const pairsIn = (run) => [...run].map((character, index, all) => character + (all[index + 1] ?? ''));
 
-function split(text, spellingsOf) {
-    const runs = [...fold(text).matchAll(RUNS)];
+const runsIn = (text) => [...fold(text).matchAll(RUNS)];
+
+function wordsOf(runs, spellingsOf) {
     const words = runs.flatMap((run) =>
         run.groups.unspaced ? pairsIn(run[0]) : spellingsOf(run[0].split("'")),
     );
     return [...new Set(words.map((word) => [...word].slice(0, LONGEST_WORD).join('')))];
 }
 
-// Neither list holds punctuation, so a word is safe inside a tsvector, a tsquery or a LIKE pattern.
+const joined = (parts) => parts.join('');
+
+const endsInPunctuation = (run) =>
+    !run.groups.unspaced && /^(?!')[\p{P}\p{S}]/u.test(run.input.slice(run.index + run[0].length));
+
+// No list holds punctuation, so a word is safe inside a tsvector, a tsquery or a LIKE pattern.
 
 /** The words that a text can be found by. "L'Atelier" gives latelier, l and atelier. */
-export const indexWords = (text) => split(text, (parts) => [parts.join(''), ...parts]);
+export const indexWords = (text) => wordsOf(runsIn(text), (parts) => [joined(parts), ...parts]);
 
 /** The words that a search must all find, each as the start of an index word. */
-export const queryWords = (text) => split(text, (parts) => [parts.join('')]);
+export const queryWords = (text) => wordsOf(runsIn(text), joined);
+
+/** The query words that punctuation shows to be whole: "50%" is not the start of 500. */
+export const finishedWords = (text) => wordsOf(runsIn(text).filter(endsInPunctuation), joined);
