@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { quote, toDecimal } from '@townpick/rules';
-import { dayIn } from './time.js';
+import { sql } from '@townpick/server/db/sql.js';
+import { ok } from './client.js';
+import { dayIn, instantIn } from './time.js';
 
 /** What the app would send for `count` people or items of an offer's row. Other fields override it. */
 export function checkoutBody(offer, { count = 1, paymentMethod = 'cash', ...fields } = {}) {
@@ -30,3 +32,16 @@ export const sendCheckout = (shopper, body, key = randomUUID()) =>
     shopper.post('/bookings', body, { 'idempotency-key': key });
 
 export const book = (shopper, offer, choices) => sendCheckout(shopper, checkoutBody(offer, choices));
+
+/** Makes moves on a booking in turn, each of which must succeed, and gives it as it then stands. */
+export async function moveThrough(client, booking, ...actions) {
+    let moved = booking;
+    for (const action of actions) moved = await ok(client.post(`/bookings/${booking.id}/${action}`));
+    return moved;
+}
+
+/** Stands in for time passing: the reservation now starts that many hours from now, and lasts one. */
+export const startInHours = (db, booking, hours) =>
+    db.run(sql`
+        UPDATE bookings SET starts_at = ${instantIn(hours / 24)}, ends_at = ${instantIn((hours + 1) / 24)}
+        WHERE id = ${booking.id}`);

@@ -22,3 +22,5 @@ export function createMailbox() {
         codeFor: async (to) => (await waitFor(to, /your Townpick code/)).text.match(/\d{6}/)[0],
     };
 }
+
+export const otherCodeThan = (code) => (code === '000000' ? '111111' : '000000');
