@@ -1,0 +1,128 @@
+import { LIMITS } from '@townpick/rules';
+import { useCities } from '../../hooks/places';
+import { showDate } from '../../utils/dates';
+import { degrees, text } from '../../utils/readers';
+import { CheckField, DayField, PictureField, SelectField, TextField } from '../forms';
+import { Card } from '../ui';
+import { CityFields } from './CityFields';
+import { IconField } from './IconField';
+import { OfferField } from './OfferField';
+
+const PickFields = ({ form }) => (
+    <>
+        <OfferField form={form} name="offer" label="Offer" missing="Choose an offer." />
+        <TextField
+            form={form}
+            name="note"
+            label="Why we picked it"
+            hint="One line, shown on the offer."
+            read={text(LIMITS.pickNote, 'Say why we picked it.')}
+            multiline
+        />
+        <DayField form={form} name="lastDay" label="Last day" none="No end date" />
+    </>
+);
+
+const BannerFields = ({ form }) => (
+    <>
+        <PictureField form={form} name="imageUrl" label="Picture" missing="Add a picture." wide />
+        <TextField
+            form={form}
+            name="headline"
+            label="Headline"
+            read={text(LIMITS.title, 'Enter a headline.')}
+        />
+        <OfferField form={form} name="offer" label="Offer" none="No offer" />
+        <SelectField
+            form={form}
+            name="cityId"
+            label="Shown in"
+            options={[{ value: null, label: 'Everywhere' }, ...useCities().options]}
+        />
+        <Card flush>
+            <CheckField
+                form={form}
+                name="active"
+                title="Active"
+                detail="Untick to hide it without deleting it"
+            />
+        </Card>
+    </>
+);
+
+const CategoryFields = ({ form }) => (
+    <>
+        <TextField form={form} name="name" label="Name" read={text(LIMITS.name, 'Enter a name.')} />
+        <IconField form={form} name="icon" />
+    </>
+);
+
+const withOfferId = ({ offer, ...values }) => ({ ...values, offerId: offer && offer.id });
+
+const withDegrees = ({ lat, lng, ...values }) => ({
+    ...values,
+    lat: lat && degrees(90)(lat).value,
+    lng: lng && degrees(180)(lng).value,
+});
+
+/**
+ * The lists that admins edit, which share one list screen and one editor. `describe` gives an
+ * entry's row, `blank` the editor's empty form, and `toFields` what its values become for the API.
+ */
+export const CURATED_LISTS = {
+    picks: {
+        title: 'Our picks',
+        noun: 'pick',
+        icon: 'ribbon-outline',
+        purpose: 'The offers that lead Home',
+        sortable: true,
+        describe: ({ offer, note, lastDay }) => ({
+            imageUrl: offer.imageUrl,
+            title: offer.title,
+            detail: lastDay ? `${note}\nUntil ${showDate(lastDay)}` : note,
+        }),
+        blank: { offer: null, note: '', lastDay: null },
+        Fields: PickFields,
+        toFields: withOfferId,
+    },
+    banners: {
+        title: 'Banners',
+        noun: 'banner',
+        icon: 'images-outline',
+        purpose: 'The pictures at the top of Home',
+        sortable: true,
+        describe: ({ imageUrl, headline, offer }) => ({
+            imageUrl,
+            title: headline,
+            detail: offer ? `Opens ${offer.title}` : 'No offer',
+        }),
+        blank: { imageUrl: null, headline: '', offer: null, cityId: null, active: true },
+        Fields: BannerFields,
+        toFields: withOfferId,
+    },
+    categories: {
+        title: 'Categories',
+        noun: 'category',
+        icon: 'grid-outline',
+        purpose: 'How offers are grouped',
+        sortable: true,
+        describe: ({ icon, name }) => ({ icon, title: name }),
+        blank: { name: '', icon: null },
+        Fields: CategoryFields,
+        toFields: (values) => values,
+    },
+    cities: {
+        title: 'Cities',
+        noun: 'city',
+        icon: 'business-outline',
+        purpose: 'Where Townpick is open',
+        describe: ({ parentId, label, currency, timeZone }) => ({
+            icon: parentId ? 'map' : 'business',
+            title: label,
+            detail: `${currency} · ${timeZone}`,
+        }),
+        blank: { parentId: null, name: '', area: '', timeZone: null, currency: null, lat: '', lng: '' },
+        Fields: CityFields,
+        toFields: withDegrees,
+    },
+};

@@ -1,0 +1,4 @@
+export * from './CityFields';
+export * from './CuratedLists';
+export * from './IconField';
+export * from './OfferField';

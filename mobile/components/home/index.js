@@ -1,0 +1,2 @@
+export * from './FeedRows';
+export * from './Hero';

@@ -1,0 +1,4 @@
+export * from './OwnOfferCard';
+export * from './PriceFields';
+export * from './SlotsField';
+export * from './StockSheet';

@@ -1,0 +1,4 @@
+export * from './NewestReviews';
+export * from './RateOffer';
+export * from './ShopperReview';
+export * from './Stars';

@@ -1,0 +1,4 @@
+export * from './ActiveFilters';
+export * from './FiltersSheet';
+export * from './RecentSearches';
+export * from './ResultsBar';

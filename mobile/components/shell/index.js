@@ -1,0 +1,3 @@
+export * from './CrashGuard';
+export * from './OfflineBar';
+export * from './TabBar';

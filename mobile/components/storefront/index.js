@@ -1,0 +1,3 @@
+export * from './VendorContacts';
+export * from './VendorIntro';
+export * from './VendorMap';

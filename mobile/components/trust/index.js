@@ -1,0 +1,3 @@
+export * from './BadgeSheet';
+export * from './PictureHeading';
+export * from './VerifiedBadge';
