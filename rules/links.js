@@ -12,7 +12,8 @@ export const SOCIAL_NETWORKS = {
 };
 
 const HAS_SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(\/|$))/i;
-const HANDLE = /^@?([\p{L}\p{N}_][\p{L}\p{N}._-]*)$/u;
+const HOST_NAME = /^[\p{L}\p{M}\p{N}._-]+$/u;
+const HANDLE = /^(?!www\.)@?([\p{L}\p{N}_][\p{L}\p{N}._-]*)$/iu;
 
 /** The address as a URL if it is a plain http or https link, which is all that the app opens. */
 export function parseWebLink(address) {
@@ -29,11 +30,25 @@ export function parseWebLink(address) {
     }
 }
 
-const parseTypedLink = (text) => parseWebLink(HAS_SCHEME.test(text) ? text : `https://${text}`);
+function parseTypedLink(text) {
+    const url = parseWebLink(HAS_SCHEME.test(text) ? text : `https://${text}`);
+    // URL would take "@corner.bakery" and "www.example,com" for hosts.
+    return url && !text.startsWith('@') && HOST_NAME.test(url.hostname) ? url : null;
+}
 
 export function readWebsite(typed) {
     const url = parseTypedLink(toPlainCharacters(typed));
     return url ? { value: url.href } : { error: 'Enter a web address like example.com.' };
+}
+
+/** One address for each page, without the tracking that a share button adds. Only `id` names a page. */
+function tidyLink({ hostname, pathname, search }, { hosts: [site], profiles }) {
+    const isSite = hostname.replace(/^(www|m|web)\./, '') === site;
+    if (!isSite) return `https://${hostname}${pathname}`;
+    const handle = HANDLE.exec(pathname.replace(/^\/|\/$/g, ''))?.[1];
+    const page = handle ? profiles + handle : `https://www.${site}${pathname}`;
+    const id = /[?&](id=\d+)/.exec(search)?.[1];
+    return id ? `${page}?${id}` : page;
 }
 
 export function readSocialLink(typed, network) {
@@ -44,5 +59,5 @@ export function readSocialLink(typed, network) {
     const url = [parseTypedLink(text), handle && parseWebLink(profiles + handle)].find(isOnNetwork);
     if (!url || url.pathname === '/')
         return { error: `Enter your ${name} name, or a link to your page there.` };
-    return { value: `https://${url.hostname}${url.pathname}${url.search}` };
+    return { value: tidyLink(url, { hosts, profiles }) };
 }
