@@ -1,5 +1,6 @@
 import { pageOf } from '../db/page.js';
 import { sql, valuesOf } from '../db/sql.js';
+import { notFound } from '../http/errors.js';
 import { enqueue } from '../jobs/queue.js';
 
 /** The history `h`, with the names that its ids stand for today. */
@@ -13,5 +14,14 @@ export async function recordDecision(tx, decision) {
     await enqueue(tx, 'mailDecision', { decisionId: id });
 }
 
-export const listHistory = (db, vendorId, paging) =>
-    pageOf(db, sql`${DECISIONS} WHERE h.vendor_id = ${vendorId}`, { by: ['id'], descending: true }, paging);
+/** Outlives the vendor's account. */
+export async function listHistory(db, vendorId, paging) {
+    const vendor = await db.one(sql`SELECT id FROM vendors WHERE id = ${vendorId}`);
+    if (!vendor) throw notFound('We could not find that business.');
+    return pageOf(
+        db,
+        sql`${DECISIONS} WHERE h.vendor_id = ${vendorId}`,
+        { by: ['id'], descending: true },
+        paging,
+    );
+}

@@ -3,7 +3,7 @@ import { queueBookingNews } from '../bookings/mails.js';
 import { cancelBooking } from '../bookings/moves.js';
 import { sql, valuesOf } from '../db/sql.js';
 import { conflict } from '../http/errors.js';
-import { lockAndReadVendor } from '../vendors/reading.js';
+import { lockAndReadVendor, readVendor } from '../vendors/reading.js';
 import { recordDecision } from './history.js';
 import { upholdReports } from './reports.js';
 import { withdrawSubmission } from './submissions.js';
@@ -24,7 +24,8 @@ function paidByCurrency(bookings) {
 }
 
 export async function suspensionImpact(db, vendorId) {
-    const bookings = await bookingsAtStake(db, vendorId);
+    const vendor = await readVendor(db, vendorId);
+    const bookings = await bookingsAtStake(db, vendor.id);
     const pending = bookings.filter(({ status }) => status === 'pending');
     const { liveOffers } = await db.one(sql`
         SELECT count(*) AS live_offers FROM public_offers WHERE vendor_id = ${vendorId} AND NOT expired`);

@@ -34,9 +34,9 @@ export const submitProfile = (db, vendorId) =>
         );
     });
 
-export async function describeProfileSubmission({ db, settings }, { vendorId }, changes) {
+export async function describeProfileSubmission({ db, settings }, { vendorId, snapshot }) {
     const approved = await readVendor(db, vendorId);
-    const sent = { ...approved, ...changes };
+    const sent = { ...approved, ...snapshot };
     return {
         profile: {
             before: approved.name && presentProfile(settings, approved),
