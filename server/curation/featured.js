@@ -24,7 +24,7 @@ const offerOf = (settings, { offerId, title, vendorName, offerImagePath }) =>
 const isNewChoice = (offerId, stored) => offerId && offerId !== stored?.offerId;
 
 async function requireLiveOffer(tx, offerId) {
-    const offer = await tx.one(sql`SELECT id FROM public_offers WHERE id = ${offerId}`);
+    const offer = await tx.one(sql`SELECT id FROM public_offers WHERE id = ${offerId} AND NOT expired`);
     if (!offer) throw invalid({ offerId: 'Choose an offer that is live.' });
 }
 

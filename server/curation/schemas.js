@@ -7,6 +7,12 @@ import * as output from '../http/output.js';
 
 const sort = input.wholeNumber(-1_000_000, 1_000_000).optional();
 
+/** "europe/lisbon" is Europe/Lisbon. Intl also swaps Kyiv for its older name, which is not wanted. */
+function inProperCase(zone) {
+    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions();
+    return timeZone.toLowerCase() === zone.toLowerCase() ? timeZone : zone;
+}
+
 export const newCity = z.object({
     name: input.text(LIMITS.name, 'Enter the name of the city.'),
     area: input.clearableText(LIMITS.name).optional(),
@@ -17,7 +23,8 @@ export const newCity = z.object({
         .string()
         .trim()
         .max(LIMITS.name)
-        .refine((zone) => IANAZone.isValidZone(zone), 'Choose a time zone like Europe/Lisbon.'),
+        .refine((zone) => IANAZone.isValidZone(zone), 'Choose a time zone like Europe/Lisbon.')
+        .transform(inProperCase),
     currency: z
         .string()
         .trim()
@@ -42,7 +49,7 @@ export const newBanner = z.object({
 
 export const newPick = z.object({
     offerId: input.id,
-    note: input.text(LIMITS.pickNote, 'Say why we picked it.'),
+    note: input.text(LIMITS.pickNote, 'Say why we picked it.').transform((note) => note.replace(/\s+/g, ' ')),
     endsAt: input.instant.nullish(),
     lastDay: input.day.nullish(),
     sort,

@@ -1,7 +1,7 @@
 import { INSTANT_OFFER_FIELDS, readPrice } from '@townpick/rules';
 import { requireCategory } from '../catalog/categories.js';
 import { requireCity } from '../catalog/cities.js';
-import { endOfDay } from '../catalog/schedule.js';
+import { dayOf, endOfDay } from '../catalog/schedule.js';
 import { assignmentsOf, sql, valuesOf } from '../db/sql.js';
 import { invalid } from '../http/errors.js';
 import { ownGallery } from '../media/uploads.js';
@@ -11,21 +11,41 @@ import { lockAndReadVendor } from '../vendors/reading.js';
 import { getOwnOffer, lockAndReadOwnOffer, presentPrices, workingOffer } from './reading.js';
 import { REVIEWED_FIELDS } from './review.js';
 
+const withoutPadding = (decimal) => decimal?.replace(/(\.\d*?)0+$/, '$1');
+
 /** Reads every amount again, so that a move to a city with another currency keeps the figures as shown. */
 function readAmounts(working, edits, currency) {
-    const shown = { ...presentPrices(working), ...edits };
-    const amounts = {};
+    const shown = presentPrices(working);
+    const [amounts, problems] = [{}, {}];
     for (const field of ['price', 'oldPrice', 'deliveryFee']) {
-        const { value = null, error } = shown[field]?.trim() ? readPrice(shown[field], currency) : {};
-        if (error) throw invalid({ [field]: error });
+        const typed = edits[field] === undefined ? withoutPadding(shown[field]) : edits[field];
+        const { value = null, error } = typed?.trim() ? readPrice(typed, currency) : {};
+        if (error) problems[field] = error;
         amounts[field] = value;
     }
+    if (Object.keys(problems).length > 0) throw invalid(problems);
     return { ...amounts, deliveryFee: amounts.deliveryFee ?? 0 };
+}
+
+/** The expiry that the edits ask for, in a zone: null to clear it, and undefined to leave it. */
+const expiryIn = (zone, { lastDay, expiresAt = lastDay }) => (lastDay ? endOfDay(lastDay, zone) : expiresAt);
+
+/** A move to a city in another zone keeps the last day as shown. */
+function readExpiry(working, edits, zone) {
+    const sent = expiryIn(zone, edits);
+    if (sent !== undefined || zone === working.timeZone) return sent;
+    return expiryIn(zone, { lastDay: dayOf(working.expiresAt, working.timeZone) });
+}
+
+/** An earlier expiry applies at once, in the zone of the city that shoppers see. */
+function expiryInForce({ expiresAt, timeZone }, edits) {
+    const sent = expiresAt && expiryIn(timeZone, edits);
+    return sent && sent < expiresAt ? sent : expiresAt;
 }
 
 /** Checks what the edits refer to, and turns them into the values that the row keeps. */
 async function resolveEdits(tx, ownerId, offer, edits) {
-    if (offer.publishedAt && edits.type && edits.type !== offer.type) {
+    if (offer.publishedAt && edits.type !== undefined && edits.type !== offer.type) {
         throw invalid({ type: 'A published offer keeps its type. Create a new offer instead.' });
     }
     if (edits.categoryId) await requireCategory(tx, edits.categoryId);
@@ -35,16 +55,15 @@ async function resolveEdits(tx, ownerId, offer, edits) {
         ...edits,
         ...readAmounts(working, edits, city.currency),
         media: await ownGallery(tx, ownerId, edits.media),
-        expiresAt: edits.lastDay ? endOfDay(edits.lastDay, city.timeZone) : edits.expiresAt,
+        expiresAt: readExpiry(working, edits, city.timeZone),
     };
 }
 
 async function saveEdits(tx, user, offerId, sent) {
     const offer = await lockAndReadOwnOffer(tx, user.vendorId, offerId);
     const edits = await resolveEdits(tx, user.id, offer, sent);
-    // An earlier expiry applies at once. A later one differs from this, and so waits for review.
-    const expiresAt =
-        offer.expiresAt && edits.expiresAt < offer.expiresAt ? edits.expiresAt : offer.expiresAt;
+    const expiresAt = expiryInForce(offer, sent);
+    // A later expiry differs from the one in force, and so waits for review.
     const changes = await reviseChanges(tx, { ...offer, expiresAt }, pick(edits, REVIEWED_FIELDS));
     const instant = { ...pick(edits, INSTANT_OFFER_FIELDS), slots: JSON.stringify(edits.slots), expiresAt };
     await tx.run(sql`UPDATE offers SET ${assignmentsOf({ ...instant, changes })} WHERE id = ${offerId}`);

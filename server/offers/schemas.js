@@ -19,7 +19,7 @@ const slots = z
 
 export const offerEdits = z
     .object({
-        type: z.enum(OFFER_TYPES),
+        type: z.enum(OFFER_TYPES, 'Choose a service or a product.').nullable(),
         title: input.clearableText(LIMITS.title),
         description: input.text(LIMITS.description),
         categoryId: input.id,
@@ -41,8 +41,8 @@ export const offerEdits = z
             .array(input.day)
             .max(LIMITS.closedDates, `An offer can have at most ${LIMITS.closedDates} closed dates.`)
             .transform((days) => [...new Set(days)].sort()),
-        expiresAt: input.instant,
-        lastDay: input.day,
+        expiresAt: input.instant.nullable(),
+        lastDay: input.day.nullable(),
     })
     .partial();
 

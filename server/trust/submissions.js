@@ -1,19 +1,30 @@
+import { isDeepStrictEqual } from 'node:util';
 import { sql, valuesOf } from '../db/sql.js';
 import { conflict, invalid } from '../http/errors.js';
 
 /** Joins a vendor's or an offer's newest submission, for `reviewStateOf`. */
 export const newestSubmission = (subjectId) => sql`
     LEFT JOIN LATERAL (
-        SELECT id AS submission_id, status AS submission_status, reason AS decline_reason, created_at AS sent_at
+        SELECT id AS submission_id, status AS submission_status, reason AS decline_reason, created_at AS sent_at,
+            (SELECT jsonb_object_agg(field, snapshot -> field) FROM unnest(changed_fields) field) AS sent_changes
         FROM submissions WHERE subject_id = ${subjectId} ORDER BY created_at DESC LIMIT 1
     ) submission ON true`;
 
 /** Where a row stands with review. `isLive` says whether an approved version of it is in force. */
-export function reviewStateOf({ changes, submissionId, submissionStatus, declineReason, sentAt }, isLive) {
-    const changedFields = Object.keys(changes);
-    if (isLive && changedFields.length === 0) return { status: 'approved' };
-    if (!['pending', 'declined'].includes(submissionStatus)) return { status: 'unsent' };
-    return { status: submissionStatus, submissionId, reason: declineReason, sentAt };
+export function reviewStateOf(row, isLive) {
+    const {
+        changes,
+        sentChanges,
+        submissionId,
+        submissionStatus: status,
+        declineReason: reason,
+        sentAt,
+    } = row;
+    if (isLive && Object.keys(changes).length === 0) return { status: 'approved' };
+    if (!['pending', 'declined'].includes(status)) return { status: 'unsent' };
+    // What was declined has been edited since. The reason stays, to correct it by.
+    if (!isDeepStrictEqual(changes, sentChanges ?? {})) return { status: 'unsent', reason };
+    return { status, submissionId, reason, sentAt };
 }
 
 export const withdrawSubmission = (tx, subjectId) =>
