@@ -21,6 +21,7 @@ const noFile = () => invalid({ file: 'Send one file, in the multipart field "fil
 
 /** Saves the sent file to a temporary one, which is removed once the reply has gone. */
 async function receiveFile(request) {
+    if (!request.isMultipart()) throw noFile();
     if (request.headers['content-length'] > LARGEST_FILE + MEGABYTE) throw overTheLimit();
     const { files } = await request.saveRequestFiles().catch((error) => {
         if (error.syscall) throw error;

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { LIMITS } from '@townpick/rules';
 import { fileTypeFromFile } from 'file-type';
 import { sql, valuesOf } from '../db/sql.js';
-import { invalid, notFound, tooLarge, wrongType } from '../http/errors.js';
+import { invalid, notFound, Refusal, tooLarge, wrongType } from '../http/errors.js';
 import { enqueue } from '../jobs/queue.js';
 import { LONGEST_SIDE, renderPicture } from './pictures.js';
 import { cardPathOf } from './urls.js';
@@ -28,20 +28,29 @@ async function readVideo(file) {
     const bytes = await readFile(file);
     try {
         blankFilmingPlace(bytes);
-    } catch {
-        throw wrongType('This video is damaged. Try another one.');
+    } catch (error) {
+        throw error instanceof Refusal ? error : wrongType('This video is damaged. Try another one.');
     }
     return bytes;
 }
 
 /** `files` maps paths to contents. The first path is the one that the upload goes by. */
 async function keep({ db, settings }, ownerId, kind, files) {
-    const [path] = Object.keys(files);
+    const paths = Object.keys(files);
+    const [path] = paths;
     await mkdir(join(settings.mediaDir, dirname(path)), { recursive: true });
-    for (const [name, bytes] of Object.entries(files)) {
-        await writeFile(join(settings.mediaDir, name), bytes, { flag: 'wx', flush: true });
+    try {
+        for (const [name, bytes] of Object.entries(files)) {
+            await writeFile(join(settings.mediaDir, name), bytes, { flag: 'wx', flush: true });
+        }
+        return await db.one(
+            sql`INSERT INTO uploads ${valuesOf({ path, ownerId, kind })} RETURNING path, kind`,
+        );
+    } catch (error) {
+        // A file without a row would outlive its owner's account.
+        await deleteFiles({ settings }, { paths });
+        throw error;
     }
-    return db.one(sql`INSERT INTO uploads ${valuesOf({ path, ownerId, kind })} RETURNING path, kind`);
 }
 
 /** Stores the picture or video in `file`, judged by its content, to be served to anyone. */

@@ -1,12 +1,16 @@
 // MP4 and MOV files are nested boxes. Blanking a box in place keeps every offset in the file valid,
 // so the picture and sound need no re-encoding.
+import { wrongType } from '../http/errors.js';
 
-const CONTAINERS = new Set(['moov', 'trak', 'mdia', 'minf']);
-// Android and 3GP keep the place in user data, Apple in `meta`, and editors in an XMP `uuid` box.
-const METADATA = new Set(['udta', 'meta', 'uuid']);
-// Action cameras and drones record their route as a track of its own.
-const TELEMETRY_HANDLERS = new Set(['meta', 'camm', 'sbtl', 'text']);
+// Every maker has a box of its own for the place, so the file and its movie keep only what plays.
+const NEEDED_IN_FILE = new Set(['ftyp', 'moov', 'mdat', 'moof', 'mfra', 'sidx', 'styp']);
+const NEEDED_IN_MOVIE = new Set(['mvhd', 'iods', 'trak', 'mvex']);
+const TRACK_CONTAINERS = ['mdia', 'minf'];
+const TRACK_METADATA = new Set(['udta', 'meta', 'uuid', 'free', 'skip']);
+// Picture, its depth or alpha, sound and timecode. In any other track, a camera may log its route.
+const PLAYED_TRACKS = new Set(['vide', 'auxv', 'soun', 'tmcd']);
 const MOST_BOXES = 50_000;
+const MOST_TRACKS = 32;
 
 function boxesIn(bytes) {
     const boxes = [];
@@ -51,20 +55,41 @@ function blankSamples(file, track) {
     }
 }
 
-const isTelemetry = ({ type, body }) =>
-    type === 'trak' && TELEMETRY_HANDLERS.has(bodyAt(body, 'mdia', 'hdlr')?.toString('latin1', 8, 12));
+const handlerOf = (track) => bodyAt(track.body, 'mdia', 'hdlr').toString('latin1', 8, 12);
 
-function blankWithin(file, bytes) {
-    for (const box of boxesIn(bytes)) {
-        const telemetry = isTelemetry(box);
-        if (telemetry) blankSamples(file, box.body);
-        if (telemetry || METADATA.has(box.type)) blank(box);
-        else if (CONTAINERS.has(box.type)) blankWithin(file, box.body);
+const blankBoxes = (bytes, isUnwanted) =>
+    boxesIn(bytes)
+        .filter(({ type }) => isUnwanted(type))
+        .forEach(blank);
+
+function blankTrackMetadata(bytes, [container, ...deeper] = TRACK_CONTAINERS) {
+    blankBoxes(bytes, (type) => TRACK_METADATA.has(type));
+    if (container) blankTrackMetadata(bodyAt(bytes, container), deeper);
+}
+
+function blankTelemetry(file, track) {
+    // A fragmented file lists its samples outside the track's tables.
+    if (bodyAt(file, 'moof')) {
+        throw wrongType(
+            'We cannot remove where this video was filmed. Export it again, without its location.',
+        );
     }
+    blankSamples(file, track.body);
+    blank(track);
 }
 
 /** Blanks, in place, all that could say where a video was filmed. Throws if the file is damaged. */
 export function blankFilmingPlace(file) {
-    if (!bodyAt(file, 'moov')) throw new RangeError('No movie box');
-    blankWithin(file, file);
+    const movie = bodyAt(file, 'moov');
+    if (!movie) throw new RangeError('No movie box');
+    const tracks = boxesIn(movie).filter(({ type }) => type === 'trak');
+    if (tracks.length > MOST_TRACKS) throw new RangeError('Too many tracks');
+    if (!tracks.map(handlerOf).includes('vide')) throw new RangeError('No picture track');
+
+    blankBoxes(file, (type) => !NEEDED_IN_FILE.has(type));
+    blankBoxes(movie, (type) => !NEEDED_IN_MOVIE.has(type));
+    for (const track of tracks) {
+        if (PLAYED_TRACKS.has(handlerOf(track))) blankTrackMetadata(track.body);
+        else blankTelemetry(file, track);
+    }
 }
