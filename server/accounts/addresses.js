@@ -1,4 +1,5 @@
 import { requireCity } from '../catalog/cities.js';
+import { lockName } from '../db/locks.js';
 import { pageOf } from '../db/page.js';
 import { assignmentsOf, sql, valuesOf } from '../db/sql.js';
 import { invalid, notFound } from '../http/errors.js';
@@ -13,13 +14,17 @@ function found(address) {
 export const listAddresses = (db, userId, paging) =>
     pageOf(db, sql`SELECT * FROM addresses WHERE user_id = ${userId}`, { by: ['created_at', 'id'] }, paging);
 
-export async function addAddress(db, userId, fields) {
-    await requireCity(db, fields.cityId);
-    const { saved } = await db.one(sql`SELECT count(*) AS saved FROM addresses WHERE user_id = ${userId}`);
-    if (saved >= MOST_ADDRESSES)
-        throw invalid({ address: `You can save ${MOST_ADDRESSES} addresses. Remove one first.` });
-    return db.one(sql`INSERT INTO addresses ${valuesOf({ ...fields, userId })} RETURNING *`);
-}
+export const addAddress = (db, userId, fields) =>
+    db.transaction(async (tx) => {
+        await requireCity(tx, fields.cityId);
+        await lockName(tx, `addresses ${userId}`);
+        const { saved } = await tx.one(
+            sql`SELECT count(*) AS saved FROM addresses WHERE user_id = ${userId}`,
+        );
+        if (saved >= MOST_ADDRESSES)
+            throw invalid({ address: `You can save ${MOST_ADDRESSES} addresses. Remove one first.` });
+        return tx.one(sql`INSERT INTO addresses ${valuesOf({ ...fields, userId })} RETURNING *`);
+    });
 
 export async function changeAddress(db, userId, addressId, changes) {
     if (changes.cityId) await requireCity(db, changes.cityId);

@@ -22,6 +22,7 @@ CREATE TABLE history (
     vendor_id uuid NOT NULL REFERENCES vendors,
     subject_id uuid NOT NULL,
     admin_id uuid NOT NULL, -- outlives the account
+    author_id uuid, -- of a removed review, whom the reason may name
     action text NOT NULL,
     checks text[] NOT NULL DEFAULT '{}',
     reason text,
@@ -29,8 +30,9 @@ CREATE TABLE history (
 );
 CREATE INDEX ON history (vendor_id, id);
 CREATE INDEX ON history (subject_id, id);
+CREATE INDEX ON history (author_id) WHERE author_id IS NOT NULL;
 
--- The one change allowed is erasing a reason, which deleting a vendor's account needs.
+-- The one change allowed is erasing a reason, which deleting an account needs.
 CREATE FUNCTION keep_history() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     IF TG_OP = 'UPDATE' AND NEW.reason IS NULL AND to_jsonb(NEW) - 'reason' = to_jsonb(OLD) - 'reason' THEN
@@ -66,6 +68,18 @@ CREATE TABLE reports (
 );
 CREATE UNIQUE INDEX ON reports (subject_id, reporter_id) WHERE status = 'open';
 CREATE INDEX ON reports (created_at, id) WHERE status = 'open';
+
+-- A report goes with its review or its vendor, by several paths. Its reporter is still owed an answer.
+CREATE FUNCTION answer_lapsed_report() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM graphile_worker.add_job('mailReportOutcome', json_build_object(
+        'reporterId', id, 'subject', OLD.subject, 'status', 'lapsed', 'vendorId', OLD.vendor_id, 'offerId', OLD.offer_id))
+    FROM users WHERE id = OLD.reporter_id;
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER answer_lapsed AFTER DELETE ON reports FOR EACH ROW WHEN (OLD.status = 'open')
+EXECUTE FUNCTION answer_lapsed_report();
 
 CREATE VIEW queue AS
 SELECT subject || 's' AS kind, id, created_at, vendor_id, nullif(subject_id, vendor_id) AS offer_id, subject,

@@ -58,15 +58,22 @@ const ACTIONS_TAKEN = {
     review: 'removed the review',
 };
 
-export async function mailReportOutcome(context, { reporterId, subject, status, vendorId, offerId }) {
+function outcomeOf({ subject, status }, isStillShown) {
+    if (status === 'upheld') return `We have ${ACTIONS_TAKEN[subject]}.`;
+    if (status === 'dismissed' && isStillShown) return 'We found nothing that breaks our rules this time.';
+    return 'What you reported is no longer on Townpick.';
+}
+
+export async function mailReportOutcome(context, { reporterId, vendorId, offerId, ...report }) {
     const about = await context.db.one(sql`
-        SELECT v.name, o.title FROM vendors v LEFT JOIN offers o ON o.id = ${offerId} WHERE v.id = ${vendorId}`);
+        SELECT v.name, o.title,
+            CASE WHEN o.id IS NULL THEN v.verified AND v.status = 'active'
+                 ELSE EXISTS (SELECT FROM public_offers WHERE id = o.id) END AS is_still_shown
+        FROM vendors v LEFT JOIN offers o ON o.id = ${offerId} WHERE v.id = ${vendorId}`);
     await mailUser(context, reporterId, {
         subject: 'We looked into your report',
         paragraphs: [
-            status === 'upheld'
-                ? `We have ${ACTIONS_TAKEN[subject]}.`
-                : 'We found nothing that breaks our rules this time.',
+            outcomeOf(report, about.isStillShown),
             'Thank you for helping to keep Townpick trustworthy.',
         ],
         facts: { Business: about.name, Offer: about.title },

@@ -25,12 +25,23 @@ export const takeDownOffer = (db, adminId, offerId, reason) =>
         return { ...offer, status: 'archived' };
     });
 
+const reviewIsGone = () => notFound('This review is no longer there.');
+
 export const removeReview = (db, adminId, reviewId, reason) =>
     db.transaction(async (tx) => {
+        const offer = await tx.one(sql`
+            SELECT o.id, o.vendor_id FROM reviews r JOIN offers o ON o.id = r.offer_id WHERE r.id = ${reviewId}`);
+        if (!offer) throw reviewIsGone();
+        await lockOffer(tx, offer.id);
         await upholdReports(tx, reviewId);
-        const review = await tx.one(sql`
-            DELETE FROM reviews r USING offers o WHERE r.id = ${reviewId} AND o.id = r.offer_id
-            RETURNING r.offer_id AS subject_id, o.vendor_id`);
-        if (!review) throw notFound('This review is no longer there.');
-        await recordDecision(tx, { adminId, ...review, action: 'review_removed', reason });
+        const removed = await tx.one(sql`DELETE FROM reviews WHERE id = ${reviewId} RETURNING user_id`);
+        if (!removed) throw reviewIsGone();
+        await recordDecision(tx, {
+            adminId,
+            vendorId: offer.vendorId,
+            subjectId: offer.id,
+            authorId: removed.userId,
+            action: 'review_removed',
+            reason,
+        });
     });
