@@ -87,14 +87,16 @@ async function failRefundThrice({ shopper, body, send }, fault) {
     payments.inject('refund', fault);
     const order = await moveThrough(shopper, await ok(send()), 'cancel');
     const waits = [];
-    for (const tries of [1, 2, 3]) {
-        if (tries > 1) await bringForward(db, 'sendRefund');
+    let triesSeen = 0;
+    while (waits.length < 3) {
+        if (triesSeen > 0) await bringForward(db, 'sendRefund');
         await eventually(async () => {
-            assert.ok(payments.historyOf(body).refundKeys.length >= tries);
+            assert.ok(payments.historyOf(body).refundKeys.length > triesSeen);
             const [next, ...running] = await jobsOf(db, 'sendRefund');
             assert.deepEqual([next.attempts, running], [0, []]);
             waits.push(next.delaySeconds);
         });
+        triesSeen = payments.historyOf(body).refundKeys.length;
     }
     return { order, waits };
 }
