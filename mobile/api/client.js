@@ -1,22 +1,22 @@
-import { create } from 'axios';
+import { create, isCancel } from 'axios';
 import { useSession } from '../stores/session';
 import { ApiError } from './ApiError';
 
 export const TIMEOUT_MS = 15_000;
 
-const GAVE_UP = ['ECONNABORTED', 'ETIMEDOUT', 'ERR_CANCELED'];
-const IDS = /[\da-f]{8}-[\da-f-]{27}/g;
+// A call's name goes into crash reports, and an id that came from a link can be any text.
+const withoutIds = (url) => url.replace(/[^/]+/g, (segment) => (/^[a-z-]+$/.test(segment) ? segment : ':id'));
 
 function authorization() {
     const { token } = useSession.getState();
     return token ? `Bearer ${token}` : undefined;
 }
 
-function toApiError({ config, response, code }) {
-    const call = `${config.method.toUpperCase()} ${config.url.replace(IDS, ':id')}`;
+function toApiError(failure) {
+    const { config, response } = failure;
+    const call = `${config.method.toUpperCase()} ${withoutIds(config.url)}`;
     // A reply without our error body came from a proxy or a Wi-Fi portal, so the API was not reached.
-    if (!response?.data?.code)
-        return new ApiError({ code: GAVE_UP.includes(code) ? 'timeout' : 'offline', call });
+    if (!response?.data?.code) return new ApiError({ code: isCancel(failure) ? 'timeout' : 'offline', call });
     const error = new ApiError({ ...response.data, status: response.status, call });
     // A late refusal of an earlier session must not end the present one.
     if (error.status === 401 && config.headers.Authorization !== authorization())
@@ -25,10 +25,12 @@ function toApiError({ config, response, code }) {
 }
 
 export function createClient(baseURL) {
-    const client = create({ baseURL, timeout: TIMEOUT_MS });
+    const client = create({ baseURL });
     client.interceptors.request.use(
         (config) => {
             config.headers.Authorization = authorization();
+            // Android reports the end of axios's own `timeout` as a lost connection.
+            config.signal ??= AbortSignal.timeout(TIMEOUT_MS);
             return config;
         },
         null,

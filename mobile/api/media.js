@@ -9,7 +9,6 @@ async function upload(client, address, file, onProgress) {
     body.append('file', file);
     try {
         return await client.postForm(address, body, {
-            timeout: 0,
             signal: stalled.signal,
             onUploadProgress({ progress = 0 }) {
                 clearTimeout(watchdog);
