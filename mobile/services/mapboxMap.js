@@ -14,6 +14,8 @@ export function createMapboxMap(accessToken) {
                 rotateEnabled={false}
                 pitchEnabled={false}
                 scaleBarEnabled={false}
+                // Android cannot round the corners of a surface view, or fade it with its screen.
+                surfaceView={false}
                 onMapLoadingError={onFail}
             >
                 <Camera defaultSettings={{ centerCoordinate: [lng, lat], zoomLevel: 14 }} />
