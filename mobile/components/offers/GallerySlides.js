@@ -1,12 +1,15 @@
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState } from 'react';
-import { Animated, Easing } from 'react-native';
+import { Animated, AppState, Easing } from 'react-native';
 import { Picture } from '../ui';
 import { styles } from './styles/GallerySlides.styles';
 
 const SHOWN_FOR_MS = { loaded: 5000, failed: 1500 };
 const VIDEO_TICK_MS = 250;
+
+// Unless it is told to mix, iOS stops the shopper's music even for a muted video.
+const PLAYER_SETTINGS = { audioMixingMode: 'auto', timeUpdateEventInterval: VIDEO_TICK_MS / 1000 };
 
 const runTo = (progress, toValue, duration) =>
     Animated.timing(progress, { toValue, duration, easing: Easing.linear, useNativeDriver: false });
@@ -37,9 +40,7 @@ export function PictureSlide({ url, label, icon, playing, progress, onEnd }) {
 
 export function VideoSlide({ url, muted, ...slide }) {
     const { playing, progress, onEnd } = slide;
-    const player = useVideoPlayer(url, (created) =>
-        Object.assign(created, { muted, timeUpdateEventInterval: VIDEO_TICK_MS / 1000 }),
-    );
+    const player = useVideoPlayer(url, (created) => Object.assign(created, PLAYER_SETTINGS, { muted }));
     const { status } = useEvent(player, 'statusChange', { status: player.status });
 
     useEventListener(player, 'playToEnd', () => onEnd());
@@ -51,7 +52,11 @@ export function VideoSlide({ url, muted, ...slide }) {
 
     useEffect(() => {
         if (!playing) player.pause();
-        else if (status === 'readyToPlay') player.play();
+        if (!playing || status !== 'readyToPlay') return;
+        player.play();
+        // A phone pauses the video when the app goes out of view, and does not resume it.
+        const listener = AppState.addEventListener('change', (state) => state === 'active' && player.play());
+        return () => listener.remove();
     }, [player, playing, status]);
 
     if (status === 'error') return <PictureSlide {...slide} icon="videocam-off-outline" />;
@@ -61,6 +66,7 @@ export function VideoSlide({ url, muted, ...slide }) {
             nativeControls={false}
             contentFit="cover"
             playsInline
+            allowsVideoFrameAnalysis={false}
             surfaceType="textureView"
             style={styles.slide}
         />
