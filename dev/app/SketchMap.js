@@ -35,6 +35,6 @@ const styles = StyleSheet.create({
         gap: 8,
         transform: [{ rotate: '-14deg' }],
     },
-    block: { width: 72, height: 44, borderRadius: 6, backgroundColor: colors.border },
-    park: { backgroundColor: '#CDEBD3' },
+    block: { width: 72, height: 44, borderRadius: 6, backgroundColor: '#E9EEF5' },
+    park: { backgroundColor: '#DCF3E1' },
 });

@@ -10,6 +10,9 @@ import { dayIn, ownerOf } from './sampler.js';
 
 const STARS = [5, 5, 4, 5, 5, 5, 4, 5, 3, 5, 4];
 
+const commentsUsed = { 3: 0, 4: 0, 5: 0 };
+const nextComment = (stars) => COMMENTS[stars][commentsUsed[stars]++ % COMMENTS[stars].length];
+
 async function detailsFor(db, shopper, offer, { count, inDays, note }) {
     if (offer.type === 'product') {
         return {
@@ -65,7 +68,7 @@ export async function addPastTrade({ context }, customers) {
             if (turn % 6 > 0)
                 await saveReview(db, customer.id, offer.id, {
                     stars,
-                    comment: COMMENTS[stars][turn % COMMENTS[stars].length],
+                    comment: nextComment(stars),
                 });
         }
         await db.run(sql`UPDATE offers SET stock = ${offer.stock} WHERE id = ${offer.id}`);

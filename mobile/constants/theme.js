@@ -46,7 +46,7 @@ export const gradients = {
     progress: { colors: [colors.brand, colors.sky], ...ACROSS },
     celebration: { colors: [colors.navy, colors.brand, colors.brandDeep], locations: [0, 0.35, 1] },
     shadeTop: { colors: [colors.scrim, CLEAR], locations: [0, 0.35] },
-    shadeBottom: { colors: [CLEAR, 'rgba(12, 20, 36, 0.92)'], locations: [0.4, 1] },
+    shadeBottom: { colors: [CLEAR, colors.scrim, 'rgba(12, 20, 36, 0.92)'] },
 };
 
 export const fonts = {

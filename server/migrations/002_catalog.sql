@@ -28,7 +28,7 @@ CREATE TABLE vendors (
     checks jsonb NOT NULL DEFAULT '{}', -- { registration, address, phone }: when each was last made
     changes jsonb NOT NULL DEFAULT '{}',
     directory_words text[] NOT NULL DEFAULT '{}', -- what admins find it by, approved or not
-    created_at timestamptz NOT NULL DEFAULT now(),
+    created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
     -- These keep a city or category from being deleted while a change points at it.
     changed_city_id uuid GENERATED ALWAYS AS ((changes ->> 'cityId')::uuid) STORED REFERENCES cities,
     changed_category_id uuid GENERATED ALWAYS AS ((changes ->> 'categoryId')::uuid) STORED REFERENCES categories,
@@ -43,7 +43,7 @@ CREATE TABLE offers (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     vendor_id uuid NOT NULL REFERENCES vendors,
     status text NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'published', 'archived')),
-    created_at timestamptz NOT NULL DEFAULT now(),
+    created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
     published_at timestamptz,
 
     -- Reviewed. Amounts are in minor units.

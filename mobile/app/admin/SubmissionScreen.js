@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { countOf } from '@townpick/rules';
 import { useState } from 'react';
 import { AdminFrame, OfferReview, ProfileReview } from '../../components/admin';
 import { ReasonButton } from '../../components/forms';
 import {
     Button,
+    Caption,
     CheckRow,
     EmptyState,
     LoadedScreen,
@@ -44,6 +46,7 @@ function Submission({ submission }) {
     const [ticked, setTicked] = useState([]);
     const approve = useApprove(id);
     const decline = useDecline(id);
+    const unticked = checks.length - ticked.length;
     const titles = {
         title: `Review ${subject}`,
         subtitle: `${isEdit ? 'Edit sent' : 'Sent'} ${showDay(submission.createdAt)}`,
@@ -76,17 +79,24 @@ function Submission({ submission }) {
         <AdminFrame
             {...titles}
             footer={
-                <Row gap={12}>
-                    <ReasonButton title="Decline" icon="close" fill sheet={declining} />
-                    <Button
-                        title="Approve"
-                        icon="checkmark"
-                        fill
-                        busy={approve.busy}
-                        disabled={Boolean(blocked) || ticked.length < checks.length}
-                        onPress={() => approve.start(ticked, () => navigation.goBack())}
-                    />
-                </Row>
+                <>
+                    {unticked > 0 && (
+                        <Caption center>
+                            To approve, tick {countOf(unticked, 'more check')} in the checklist.
+                        </Caption>
+                    )}
+                    <Row gap={12}>
+                        <ReasonButton title="Decline" icon="close" fill sheet={declining} />
+                        <Button
+                            title="Approve"
+                            icon="checkmark"
+                            fill
+                            busy={approve.busy}
+                            disabled={Boolean(blocked) || unticked > 0}
+                            onPress={() => approve.start(ticked, () => navigation.goBack())}
+                        />
+                    </Row>
+                </>
             }
         >
             {blocked && <Notice tone="pending" title="On hold" message={blocked} />}

@@ -150,9 +150,6 @@ export function CheckoutScreen({ route }) {
             </Screen>
         );
     }
-    return (
-        <LoadedScreen title="Checkout" query={offer}>
-            {(data) => <Checkout offer={data} />}
-        </LoadedScreen>
-    );
+    // An offer that goes in mid-payment must not take the outcome of that payment off the screen.
+    return offer.data ? <Checkout offer={offer.data} /> : <LoadedScreen title="Checkout" query={offer} />;
 }

@@ -6,15 +6,12 @@ import { Gallery, OfferDetails, OfferSkeleton, VendorCard } from '../../componen
 import { NewestReviews } from '../../components/reviews';
 import {
     AmountBar,
-    BackButton,
     Button,
     Caption,
-    FloatingBar,
     Footer,
     LoadedScreen,
-    Page,
+    PicturePage,
     Stack,
-    StatusBarShade,
     TextButton,
 } from '../../components/ui';
 import { radii } from '../../constants/theme';
@@ -51,42 +48,48 @@ function Offer({ offer }) {
     useEffect(() => void noteViewedOffer(id), [id]);
 
     return (
-        <Page>
-            <ScrollView>
-                <Gallery media={offer.media} title={offer.title} topInset={top} bottomInset={radii.sheet} />
-                <Stack gap={16} padded style={styles.panel}>
-                    <OfferDetails offer={offer} usableMethods={usableMethods} />
-                    <VendorCard vendor={offer.vendor} />
-                    <NewestReviews offer={offer} />
-                    {isAdmin ? (
-                        <TakedownButton offer={offer} />
-                    ) : (
-                        <TextButton
-                            title="Report this offer"
-                            icon="flag-outline"
-                            color="secondary"
-                            onPress={() => openSignedIn('Report', { subject: 'offer', id })}
+        <PicturePage title={offer.title}>
+            {(scrollProps) => (
+                <>
+                    <ScrollView {...scrollProps}>
+                        <Gallery
+                            media={offer.media}
+                            title={offer.title}
+                            topInset={top}
+                            bottomInset={radii.sheet}
                         />
-                    )}
-                </Stack>
-            </ScrollView>
-            <StatusBarShade />
-            <FloatingBar offset={24}>
-                <BackButton variant="floating" />
-            </FloatingBar>
-            <Footer>
-                {obstacle && <Caption>{obstacle}</Caption>}
-                <AmountBar label={unit} amount={showMoney(offer.price, offer.currency)}>
-                    <Button
-                        title={action}
-                        iconAfter="arrow-forward"
-                        fill
-                        disabled={Boolean(obstacle)}
-                        onPress={() => openSignedIn(form, { id })}
-                    />
-                </AmountBar>
-            </Footer>
-        </Page>
+                        <Stack gap={16} padded style={styles.panel}>
+                            <OfferDetails offer={offer} usableMethods={usableMethods} />
+                            <VendorCard vendor={offer.vendor} />
+                            <NewestReviews offer={offer} />
+                            {isAdmin ? (
+                                <TakedownButton offer={offer} />
+                            ) : (
+                                <TextButton
+                                    title="Report this offer"
+                                    icon="flag-outline"
+                                    color="secondary"
+                                    onPress={() => openSignedIn('Report', { subject: 'offer', id })}
+                                />
+                            )}
+                        </Stack>
+                    </ScrollView>
+
+                    <Footer>
+                        {obstacle && <Caption>{obstacle}</Caption>}
+                        <AmountBar label={unit} amount={showMoney(offer.price, offer.currency)}>
+                            <Button
+                                title={action}
+                                iconAfter="arrow-forward"
+                                fill
+                                disabled={Boolean(obstacle)}
+                                onPress={() => openSignedIn(form, { id })}
+                            />
+                        </AmountBar>
+                    </Footer>
+                </>
+            )}
+        </PicturePage>
     );
 }
 

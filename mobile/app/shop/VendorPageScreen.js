@@ -2,17 +2,14 @@ import { OfferRow, OfferSkeleton } from '../../components/offers';
 import { VendorContacts, VendorIntro, VendorMap } from '../../components/storefront';
 import { VendorLogo } from '../../components/trust';
 import {
-    BackButton,
     EmptyState,
-    FloatingBar,
     IconButton,
     LoadedScreen,
     Notice,
-    Page,
     PagedList,
+    PicturePage,
     Screen,
     Stack,
-    StatusBarShade,
     Text,
 } from '../../components/ui';
 import { useCategories, useOffers, useVendorPage } from '../../hooks/catalog';
@@ -21,31 +18,36 @@ import { useOpenSignedIn } from '../../hooks/session';
 function FullPage({ vendor }) {
     const openSignedIn = useOpenSignedIn();
     const { nameOf } = useCategories();
+    const offers = useOffers({ vendorId: vendor.id });
+    const report = () => openSignedIn('Report', { subject: 'vendor', id: vendor.id });
     return (
-        <Page>
-            <PagedList
-                query={useOffers({ vendorId: vendor.id })}
-                hero={<VendorIntro vendor={vendor} />}
-                renderItem={(offer) => <OfferRow offer={offer} categoryName={nameOf(offer.categoryId)} />}
-                empty={
-                    <EmptyState
-                        icon="pricetags-outline"
-                        title="No offers right now"
-                        message="Look in again soon, or get in touch with them."
-                    />
-                }
-            />
-            <StatusBarShade />
-            <FloatingBar>
-                <BackButton variant="floating" />
+        <PicturePage
+            title={vendor.name}
+            end={
                 <IconButton
                     icon="flag-outline"
                     label="Report this business"
                     variant="floating"
-                    onPress={() => openSignedIn('Report', { subject: 'vendor', id: vendor.id })}
+                    onPress={report}
                 />
-            </FloatingBar>
-        </Page>
+            }
+        >
+            {(scrollProps) => (
+                <PagedList
+                    {...scrollProps}
+                    query={offers}
+                    hero={<VendorIntro vendor={vendor} />}
+                    renderItem={(offer) => <OfferRow offer={offer} categoryName={nameOf(offer.categoryId)} />}
+                    empty={
+                        <EmptyState
+                            icon="pricetags-outline"
+                            title="No offers right now"
+                            message="Look in again soon, or get in touch with them."
+                        />
+                    }
+                />
+            )}
+        </PicturePage>
     );
 }
 

@@ -13,33 +13,34 @@ function Banner({ banner: { imageUrl, headline, offerId, offer }, size }) {
     return (
         <View style={[styles.slide, size]}>
             <Picture url={imageUrl} style={StyleSheet.absoluteFill} />
-            <LinearGradient {...gradients.shadeBottom} style={StyleSheet.absoluteFill} />
-            {offer && (
-                <Text variant="eyebrow" color="white" lines={1}>
-                    {offer.vendorName}
-                </Text>
-            )}
-            <Row style={styles.caption}>
-                <Stack gap={0} fill>
-                    <Text variant="display" color="white" lines={3}>
-                        {headline}
-                    </Text>
-                    {offer && (
-                        <Text variant="label" color="white" lines={2}>
-                            {offer.title} · {showPrice(offer.price, offer.currency)}
-                        </Text>
-                    )}
-                </Stack>
+            <LinearGradient {...gradients.shadeBottom} style={styles.words}>
                 {offer && (
-                    <Chip
-                        tinted
-                        title="See offer"
-                        label={`See offer: ${headline}`}
-                        iconAfter="arrow-forward"
-                        onPress={() => navigation.push('Offer', { id: offerId })}
-                    />
+                    <Text variant="eyebrow" color="white" lines={1}>
+                        {offer.vendorName}
+                    </Text>
                 )}
-            </Row>
+                <Row style={styles.caption}>
+                    <Stack gap={0} fill>
+                        <Text variant="display" color="white" lines={3}>
+                            {headline}
+                        </Text>
+                        {offer && (
+                            <Text variant="label" color="white" lines={2}>
+                                {offer.title} · {showPrice(offer.price, offer.currency)}
+                            </Text>
+                        )}
+                    </Stack>
+                    {offer && (
+                        <Chip
+                            tinted
+                            title="See offer"
+                            label={`See offer: ${headline}`}
+                            iconAfter="arrow-forward"
+                            onPress={() => navigation.push('Offer', { id: offerId })}
+                        />
+                    )}
+                </Row>
+            </LinearGradient>
         </View>
     );
 }
@@ -88,7 +89,7 @@ export function Hero({ banners }) {
     return (
         <LinearGradient
             {...gradients.header}
-            style={[styles.slide, styles.rounded, { minHeight: banners ? top + 200 : height }]}
+            style={[styles.slide, styles.words, styles.rounded, { minHeight: banners ? top + 200 : height }]}
         >
             <Text variant="eyebrow" color="white">
                 Townpick

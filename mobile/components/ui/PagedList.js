@@ -12,7 +12,7 @@ import { styles } from './styles/PagedList.styles';
 export const showTotal = ({ total, totalIsCapped }) => (totalIsCapped ? `${total}+` : total);
 
 /** A list from `usePagedData`, with its loading, empty and error states, refresh and paging. */
-export function PagedList({ query, renderItem, hero, header, empty, skeleton }) {
+export function PagedList({ query, renderItem, hero, header, empty, skeleton, ...scrollProps }) {
     const data = usableData(query);
     const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
     return (
@@ -44,6 +44,7 @@ export function PagedList({ query, renderItem, hero, header, empty, skeleton }) 
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             {...useRefresh(query)}
+            {...scrollProps}
         />
     );
 }

@@ -12,6 +12,7 @@ export * from './Overlays';
 export * from './PagedList';
 export * from './PhoneColumn';
 export * from './Picture';
+export * from './PicturePage';
 export * from './ProgressBar';
 export * from './Screen';
 export * from './SearchBox';

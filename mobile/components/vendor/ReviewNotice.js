@@ -16,11 +16,11 @@ export function ReviewNotice({ review: { status, reason, sentAt }, live, childre
             title: live ? 'Your edit was declined' : 'Declined',
             message: `${reason}\nCorrect it and send it again.`,
         },
-        unsent: live && {
+        unsent: (live || reason) && {
             tone: 'pending',
             icon: 'create-outline',
             title: 'You have unsent changes',
-            message: `Send them for review when you are ready.${meanwhile}`,
+            message: `Send them for review when you are ready.${meanwhile}${reason ? `\nLast time we said: ${reason}` : ''}`,
         },
     }[status];
     return notice ? <Notice {...notice}>{children}</Notice> : null;

@@ -3,7 +3,8 @@ import { colors, radii, space } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
     rounded: { flexGrow: 0, borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
-    slide: { justifyContent: 'flex-end', padding: space.gutter, backgroundColor: colors.night },
+    slide: { justifyContent: 'flex-end', backgroundColor: colors.night },
+    words: { padding: space.gutter, paddingTop: 64 },
     caption: { alignItems: 'flex-end' },
     dots: {
         flexDirection: 'row',
