@@ -3,13 +3,7 @@ const { version } = require('./package.json');
 const BRAND = '#0066E6';
 const APP_ID = 'app.townpick';
 
-if (process.env.NODE_ENV === 'production' && !/^https?:\/\/./.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
-    throw new Error(
-        'Set EXPO_PUBLIC_API_URL to the address of the Townpick API, like https://api.example.com.',
-    );
-}
-
-module.exports = {
+const describeApp = () => ({
     name: 'Townpick',
     slug: 'townpick',
     scheme: 'townpick',
@@ -18,9 +12,20 @@ module.exports = {
     orientation: 'portrait',
     userInterfaceStyle: 'light',
     icon: './assets/icon.png',
-    ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+    primaryColor: BRAND,
+    ios: {
+        bundleIdentifier: APP_ID,
+        config: { usesNonExemptEncryption: false },
+        infoPlist: {
+            // Townpick never asks for this, but the system's event editor can on iOS 16.
+            NSContactsUsageDescription:
+                'Your calendar suggests people to invite when you add a Townpick booking to it.',
+        },
+    },
     android: {
         package: APP_ID,
+        // The bookings kept for offline use hold names, phones and addresses.
+        allowBackup: false,
         adaptiveIcon: {
             foregroundImage: './assets/mark.png',
             monochromeImage: './assets/mark.png',
@@ -52,6 +57,9 @@ module.exports = {
             'expo-calendar',
             {
                 calendarPermission: 'Townpick adds a booking to your calendar when you ask it to.',
+                // From iOS 17 the event editor needs no access, and this pair declares none.
+                writeOnlyAccess: true,
+                writeOnlyCalendarPermission: false,
                 remindersPermission: false,
             },
         ],
@@ -64,5 +72,26 @@ module.exports = {
             },
         ],
         '@rnmapbox/maps',
+        ...sourceMapUpload(),
     ],
+});
+
+/** Released apps refuse plain http, so a build with such an address could never reach the API. */
+function checkApiUrl() {
+    if (/^https:\/\/./.test(process.env.EXPO_PUBLIC_API_URL)) return;
+    throw new Error(
+        'Set EXPO_PUBLIC_API_URL to the https address of the Townpick API, like https://api.example.com.',
+    );
+}
+
+/** This plugin uploads a release's source maps, and fails the build if it has nowhere to send them. */
+function sourceMapUpload() {
+    const target = { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT };
+    return target.project ? [['@sentry/react-native/expo', target]] : [];
+}
+
+// A function, because `expo export` loads this file before it sets NODE_ENV and reads .env.
+module.exports = () => {
+    if (process.env.NODE_ENV === 'production') checkApiUrl();
+    return describeApp();
 };

@@ -8,7 +8,7 @@ import { useSession } from '../stores/session';
 preventAutoHideAsync();
 
 async function restoreDevice(tokenStore) {
-    // A token restored from another phone's backup cannot be decrypted, which only means signing in again.
+    // A token that can no longer be decrypted only means signing in again.
     const [token] = await Promise.all([
         tokenStore.read().catch(() => null),
         useSession.persist.rehydrate(),
