@@ -1,16 +1,12 @@
-// Importing each weight by its own path keeps the others out of the app.
-import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
-import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
-import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
-import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
-import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 
+// Google Fonts' files, cut with HarfBuzz's subsetter: Poppins has no Devanagari, which was most of
+// its size, and Space Mono, which sets only codes, has Latin-1. The phone's own font draws the rest.
 export const FONT_FILES = {
-    Poppins_400Regular,
-    Poppins_500Medium,
-    Poppins_600SemiBold,
-    Poppins_700Bold,
-    SpaceMono_700Bold,
+    Poppins_400Regular: require('../assets/fonts/Poppins_400Regular.ttf'),
+    Poppins_500Medium: require('../assets/fonts/Poppins_500Medium.ttf'),
+    Poppins_600SemiBold: require('../assets/fonts/Poppins_600SemiBold.ttf'),
+    Poppins_700Bold: require('../assets/fonts/Poppins_700Bold.ttf'),
+    SpaceMono_700Bold: require('../assets/fonts/SpaceMono_700Bold.ttf'),
     ...Ionicons.font,
 };
