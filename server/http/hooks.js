@@ -24,7 +24,14 @@ function hangUpOnceClosing(app) {
     });
 }
 
+/** A phone's HTTP cache would keep replies on disk after sign-out. Files set their own rule. */
+function forbidStoring(request, reply, done) {
+    reply.header('cache-control', 'no-store');
+    done();
+}
+
 export function addCommonHooks(app) {
+    app.addHook('onRequest', forbidStoring);
     app.addHook('onRequest', ignoreTypeOfNoBody);
     app.addHook('preHandler', useDeclaredStatus);
     hangUpOnceClosing(app);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { RefreshControl, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FeedRows, FeedSkeleton, Hero } from '../../components/home';
 import {
     Card,
@@ -20,6 +21,7 @@ import { styles } from './styles/HomeScreen.styles';
 export function HomeScreen() {
     const navigation = useNavigation();
     const { mode, cityId, label } = useLocation();
+    const { top } = useSafeAreaInsets();
     const feed = useFeed();
     const refresh = useRefresh(feed);
     useFollowedLocation();
@@ -27,7 +29,7 @@ export function HomeScreen() {
 
     return (
         <Page>
-            <ScrollView refreshControl={<RefreshControl {...refresh} />}>
+            <ScrollView refreshControl={<RefreshControl {...refresh} progressViewOffset={top} />}>
                 <Hero banners={feed.data?.banners} />
                 <FloatingBar>
                     <Chip

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Caption, Icon, Row, Stack, Text } from '../ui';
 
 /** Binds a form's value. `read` is one of the shared readers, and `missing` the message for no choice. */
@@ -13,12 +14,15 @@ export function useField({ form, name, read, missing }) {
     };
 }
 
-export const FieldError = ({ message }) => (
-    <Row top gap={5} role="alert">
-        <Icon name="alert-circle" size={16} color="danger" />
-        <Caption color="danger">{message}</Caption>
-    </Row>
-);
+export function FieldError({ message }) {
+    useAnnouncement(message);
+    return (
+        <Row top gap={5} role="alert">
+            <Icon name="alert-circle" size={16} color="danger" />
+            <Caption color="danger">{message}</Caption>
+        </Row>
+    );
+}
 
 /** A label over a control, with its error or a hint beneath. */
 export const Field = ({ label, note, hint, error, fill, children }) => (

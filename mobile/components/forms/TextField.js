@@ -33,6 +33,8 @@ export function TextField({ form, name, read, label, note, hint, fill, kind, mul
                 onFocus={() => setFocused(true)}
                 onBlur={() => setFocused(false)}
                 multiline={multiline}
+                // iOS brings a multiline input clear of the keyboard only if it does not scroll itself.
+                scrollEnabled={!multiline}
                 placeholderTextColor={colors.secondary}
                 style={[
                     styles.box,

@@ -12,6 +12,7 @@ function ProgressBars({ count, index, progress, top }) {
     return (
         <Row
             gap={4}
+            accessible
             role="progressbar"
             aria-label="Gallery"
             aria-valuemin={1}

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { formValuesOf, submitting } from '../../hooks/forms';
 import { useDeleteReview, useMyReview, useSaveReview } from '../../hooks/reviews';
-import { askFirst } from '../../stores/overlays';
+import { askFirst, showProblem } from '../../stores/overlays';
 import { text } from '../../utils/readers';
 import { TextField } from '../forms';
-import { Button, FormSkeleton, NotLoaded, Sheet, TextButton } from '../ui';
+import { Button, Sheet, TextButton } from '../ui';
 import { StarsField } from './Stars';
 
 function ReviewSheet({ booking, review, onClose }) {
@@ -63,20 +63,24 @@ export function RateOffer({ booking, disabled }) {
     const mine = useMyReview(booking.offerId);
     const [open, setOpen] = useState(false);
     const close = () => setOpen(false);
+
+    // iOS cannot open one sheet while another closes, so the button does the waiting.
+    async function openOnceLoaded() {
+        const { data, error } = mine.data ? mine : await mine.refetch();
+        if (data) setOpen(true);
+        else if (error) showProblem(error.message);
+    }
+
     return (
         <>
             <Button
                 title={mine.data?.review ? 'Edit your review' : 'Rate'}
                 icon="star"
                 disabled={disabled}
-                onPress={() => setOpen(true)}
+                busy={mine.isLoading}
+                onPress={openOnceLoaded}
             />
             {open && mine.data && <ReviewSheet booking={booking} review={mine.data.review} onClose={close} />}
-            {open && !mine.data && (
-                <Sheet title="How was it?" onClose={close}>
-                    <NotLoaded query={mine} skeleton={<FormSkeleton />} />
-                </Sheet>
-            )}
         </>
     );
 }

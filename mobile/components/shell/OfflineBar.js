@@ -1,4 +1,5 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReconnection } from '../../hooks/useReconnection';
 import { useOffline } from '../../stores/connection';
 import { Caption, Icon, Row, Text } from '../ui';
@@ -7,7 +8,9 @@ import { styles } from './styles/OfflineBar.styles';
 export function OfflineBar() {
     const { top } = useSafeAreaInsets();
     useReconnection();
-    if (!useOffline()) return null;
+    const offline = useOffline();
+    useAnnouncement(offline && 'Offline');
+    if (!offline) return null;
     return (
         <Row center role="alert" style={[styles.bar, { paddingTop: top + 6 }]}>
             <Icon name="cloud-offline" size={16} color="star" />

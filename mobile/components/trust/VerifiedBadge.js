@@ -18,7 +18,7 @@ export function VerifiedBadge({ vendor, spelledOut, explains }) {
         <Row gap={4}>
             <Caption lines={1}>{vendor.name}</Caption>
             {vendor.verified && (
-                <View role="img" aria-label={WORDS}>
+                <View accessible role="img" aria-label={WORDS}>
                     <Icon name="checkmark-circle" size={15} color="verified" />
                 </View>
             )}

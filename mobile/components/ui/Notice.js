@@ -1,4 +1,5 @@
 import { tones } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -12,6 +13,7 @@ export function Notice({
     children,
 }) {
     const { text, ground } = tones[tone];
+    useAnnouncement(tone === 'danger' && message);
     return (
         <Row
             top

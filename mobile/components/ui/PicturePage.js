@@ -15,7 +15,7 @@ export function PicturePage({ title, end, children }) {
     const onScroll = ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > PICTURE_GONE_AT);
     return (
         <Page>
-            {children({ onScroll, scrollEventThrottle: 16 })}
+            {children({ onScroll, scrollEventThrottle: 16, keyboardShouldPersistTaps: 'handled' })}
             <StatusBarShade />
             {scrolled ? (
                 <View style={styles.titleBar}>

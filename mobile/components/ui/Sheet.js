@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../constants/theme';
 import { askToDiscard, countOpenSheet, useOverlays } from '../../stores/overlays';
 import { IconButton } from './Button';
@@ -17,12 +17,49 @@ const Handle = () => <View style={styles.handle} />;
 
 const FULL_HEIGHT = { snapPoints: ['100%'], enableDynamicSizing: false };
 
+function Panel({ title, subtitle, start, tall, unsaved, onClose, onDismiss, children }) {
+    const insets = useSafeAreaInsets();
+    return (
+        <BottomSheet
+            {...(tall && FULL_HEIGHT)}
+            topInset={insets.top + 24}
+            enablePanDownToClose={!unsaved}
+            enableContentPanningGesture={false}
+            onClose={onClose}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+        >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <Stack
+                    gap={space.gutter}
+                    style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}
+                >
+                    <Row gap={12}>
+                        {start}
+                        <Stack gap={0} fill>
+                            <Text variant="title" role="heading">
+                                {title}
+                            </Text>
+                            {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
+                        </Stack>
+                        <IconButton icon="close" label="Close" variant="soft" onPress={onDismiss} />
+                    </Row>
+                    {children}
+                </Stack>
+            </BottomSheetScrollView>
+        </BottomSheet>
+    );
+}
+
 /**
  * A bottom sheet, open for as long as it is mounted. With `unsaved`, closing it asks first.
  * A `tall` one keeps its height as its content changes.
  */
-export function Sheet({ title, subtitle, start, tall, unsaved, onClose, children }) {
-    const insets = useSafeAreaInsets();
+export function Sheet(props) {
+    const { title, unsaved, onClose } = props;
     const dialog = useOverlays((overlays) => overlays.dialog);
 
     useEffect(() => {
@@ -39,39 +76,12 @@ export function Sheet({ title, subtitle, start, tall, unsaved, onClose, children
         <Layer label={title} onDismiss={dismiss}>
             <View style={styles.scrim} />
             <PhoneColumn>
-                <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismiss} />
-                <BottomSheet
-                    {...(tall && FULL_HEIGHT)}
-                    topInset={insets.top + 24}
-                    enablePanDownToClose={!unsaved}
-                    enableContentPanningGesture={false}
-                    onClose={onClose}
-                    backgroundComponent={Background}
-                    handleComponent={Handle}
-                    accessible={false}
-                    accessibilityRole={null}
-                    accessibilityLabel={null}
-                >
-                    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                        <Stack
-                            gap={space.gutter}
-                            style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}
-                        >
-                            <Row gap={12}>
-                                {start}
-                                <Stack gap={0} fill>
-                                    <Text variant="title" role="heading">
-                                        {title}
-                                    </Text>
-                                    {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
-                                </Stack>
-                                <IconButton icon="close" label="Close" variant="soft" onPress={dismiss} />
-                            </Row>
-                            {children}
-                        </Stack>
-                    </BottomSheetScrollView>
-                </BottomSheet>
-                <ToastMessage />
+                {/* Measures again, since a sheet also covers the Offline bar. */}
+                <SafeAreaProvider>
+                    <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismiss} />
+                    <Panel {...props} onDismiss={dismiss} />
+                    <ToastMessage />
+                </SafeAreaProvider>
             </PhoneColumn>
             {dialog && <Question dialog={dialog} />}
         </Layer>
