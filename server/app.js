@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/routes.js';
 import { bookingRoutes } from './bookings/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
@@ -13,6 +13,7 @@ import { replyToUnparsed, replyWithError } from './http/errorReply.js';
 import { notFound, tooMany } from './http/errors.js';
 import { addCommonHooks } from './http/hooks.js';
 import { openApiOptions } from './http/openApi.js';
+import { serializerFor } from './http/output.js';
 import { serviceRoutes } from './http/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { offerRoutes } from './offers/routes.js';
@@ -51,7 +52,7 @@ export async function buildApp(context) {
         return503OnClosing: false,
     });
     app.setValidatorCompiler(validatorCompiler);
-    app.setSerializerCompiler(serializerCompiler);
+    app.setSerializerCompiler(serializerFor);
     app.setErrorHandler(replyWithError);
 
     await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });

@@ -42,16 +42,21 @@ async function whyNotForSale(tx, offerId) {
 /** Takes the stock or places. With nothing due now, that is the booking; otherwise it is a hold. */
 async function reserve(context, tx, attempt, request) {
     // The locks come first, so that the second of a double tap waits and then finds the first.
-    await lockCheckout(tx, attempt);
-    const offer = await lockOffer(tx, request.offerId);
-    const earlier = await earlierProgress(tx, attempt);
+    const [, offer, earlier] = await Promise.all([
+        lockCheckout(tx, attempt),
+        lockOffer(tx, request.offerId),
+        earlierProgress(tx, attempt),
+    ]);
     if (earlier) return earlier;
     if (!offer) throw await whyNotForSale(tx, request.offerId);
 
-    const booking = { ...(await agreeTerms(context, tx, offer, attempt.userId, request)), ...attempt };
-    await takeStock(tx, booking);
-    if (booking.amountPaid === 0) return { bookingId: await createBooking(tx, booking) };
-    return { payment: await openPayment(tx, booking, request.paymentRef) };
+    const booking = Object.assign(await agreeTerms(context, tx, offer, attempt.userId, request), attempt);
+    const paysNow = booking.amountPaid > 0;
+    const [, made] = await Promise.all([
+        takeStock(tx, booking),
+        paysNow ? openPayment(tx, booking, request.paymentRef) : createBooking(tx, booking),
+    ]);
+    return paysNow ? { payment: made } : { bookingId: made };
 }
 
 const bookingPaidBy = (tx, paymentId) =>
@@ -59,9 +64,11 @@ const bookingPaidBy = (tx, paymentId) =>
 
 /** Turns a hold into a booking, or releases it, now that the provider has answered. */
 async function settle(tx, attempt, { id: paymentId, offerId }, outcome) {
-    await lockCheckout(tx, attempt);
-    const stillPublic = await lockOffer(tx, offerId);
-    const payment = await getPayment(tx, paymentId);
+    const [, stillPublic, payment] = await Promise.all([
+        lockCheckout(tx, attempt),
+        lockOffer(tx, offerId),
+        getPayment(tx, paymentId),
+    ]);
     if (payment.state === 'paid') return bookingPaidBy(tx, paymentId);
     if (payment.state !== 'held') return { payment };
     if (!outcome.ok) return { payment: await endHold(tx, payment, 'declined', outcome.message) };
@@ -71,7 +78,7 @@ async function settle(tx, attempt, { id: paymentId, offerId }, outcome) {
         return { payment: abandoned };
     }
     await endHold(tx, payment, 'paid');
-    return { bookingId: await createBooking(tx, { ...payment.heldBooking, ...attempt, paymentId }) };
+    return { bookingId: await createBooking(tx, { paymentId, ...payment.heldBooking, ...attempt }) };
 }
 
 async function pay(context, attempt, payment) {

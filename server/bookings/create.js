@@ -14,7 +14,7 @@ export async function createBooking(tx, booking) {
     let created;
     while (!created) {
         created = await tx.one(sql`
-            INSERT INTO bookings ${valuesOf({ ...booking, reference: newReference() })}
+            INSERT INTO bookings ${valuesOf({ reference: newReference(), ...booking })}
             ON CONFLICT (reference) DO NOTHING RETURNING id`);
     }
     await queueBookingNews(tx, created.id, 'pending', ['shopper', 'vendor']);

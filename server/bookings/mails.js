@@ -1,8 +1,11 @@
-import { toDecimal } from '@townpick/rules';
-import { DateTime } from 'luxon';
+import { toDecimal, WEEKDAYS } from '@townpick/rules';
+import { sql } from '../db/sql.js';
 import { enqueue } from '../jobs/queue.js';
-import { mailUser } from '../mail/mailUser.js';
-import { readBooking } from './reading.js';
+import { letter } from '../mail/letter.js';
+import { BOOKING_ROWS } from './reading.js';
+
+const READERS = { shopper: sql`b.user_id`, vendor: sql`b.vendor_owner_id` };
+const LONG_DATE = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
 const money = (amount, { currency }) => `${toDecimal(amount, currency)} ${currency}`;
 
@@ -56,7 +59,7 @@ const NEWS = {
 };
 
 function slotFacts({ date, time, endTime, offerCityName, units, vendorAddress, note }) {
-    const day = DateTime.fromISO(date, { zone: 'utc', locale: 'en' }).toFormat('cccc d MMMM yyyy');
+    const day = `${WEEKDAYS[new Date(date).getUTCDay()]} ${LONG_DATE.format(new Date(date))}`;
     return {
         When: `${day}, ${time}–${endTime} in ${offerCityName}`,
         Where: vendorAddress,
@@ -77,23 +80,35 @@ const moneyFacts = (booking) => ({
     'In cash': booking.total > booking.amountPaid && money(booking.total - booking.amountPaid, booking),
 });
 
-/** Each side has a job of its own, so that retrying one mail never repeats the other. */
-export async function queueBookingNews(tx, bookingId, event, sides) {
-    for (const side of sides) await enqueue(tx, 'mailBookingNews', { bookingId, event, side });
-}
+export const queueBookingNews = (tx, bookingId, event, sides) =>
+    enqueue(
+        tx,
+        'mailBookingNews',
+        sides.map((side) => ({ bookingId, event, side })),
+    );
 
-export async function mailBookingNews(context, { bookingId, event, side }) {
-    const booking = await readBooking(context.db, bookingId);
+export async function mailBookingNews({ db, mail }, { bookingId, event, side }) {
+    const booking = await db.one(sql`
+        SELECT b.kind, b.title, b.reference, b.units, b.vendor_name, b.vendor_address, b.shopper_name,
+            b.date, b.time, b.end_time, b.offer_city_name, b.note, b.recipient, b.address, b.city_name, b.phone,
+            b.total, b.amount_paid, b.currency, b.cancelled_by, b.cancel_reason, reader.email
+        FROM (${BOOKING_ROWS}) b JOIN users reader ON reader.id = ${READERS[side]}
+        WHERE b.id = ${bookingId}`);
+    // The reader may have deleted their account since.
+    if (!booking) return;
     const [headline, ...paragraphs] = NEWS[event][side](booking);
-    await mailUser(context, side === 'shopper' ? booking.userId : booking.vendorOwnerId, {
-        subject: `${headline}: ${booking.title}`,
-        paragraphs,
-        facts: {
-            Offer: booking.title,
-            Reference: booking.reference,
-            Shopper: side === 'vendor' && booking.shopperName,
-            ...(booking.kind === 'reservation' ? slotFacts(booking) : deliveryFacts(booking)),
-            ...(event === 'cancelled' ? { Reason: booking.cancelReason } : moneyFacts(booking)),
-        },
-    });
+    await mail.send(
+        letter({
+            to: booking.email,
+            subject: `${headline}: ${booking.title}`,
+            paragraphs,
+            facts: {
+                Offer: booking.title,
+                Reference: booking.reference,
+                Shopper: side === 'vendor' && booking.shopperName,
+                ...(booking.kind === 'reservation' ? slotFacts(booking) : deliveryFacts(booking)),
+                ...(event === 'cancelled' ? { Reason: booking.cancelReason } : moneyFacts(booking)),
+            },
+        }),
+    );
 }

@@ -78,7 +78,6 @@ export async function agreeTerms(context, tx, offer, userId, request) {
     const amounts = quote(offer, details.units, paymentMethod);
     checkAmounts(offer, request, amounts);
     return {
-        ...details,
         offerId: offer.id,
         vendorId: offer.vendorId,
         title: offer.title,
@@ -92,5 +91,6 @@ export async function agreeTerms(context, tx, offer, userId, request) {
         paymentMethod,
         partialPercent: paymentMethod === 'partial' ? offer.partialPercent : null,
         amountPaid: amounts.dueNow,
+        ...details,
     };
 }

@@ -10,7 +10,7 @@ export async function slotsWithPlaces(db, offer, { from, to }) {
     const taken = new Map(rows.map(({ date, time, people }) => [date + time, people]));
     return openSlots(offer, { from, to }, Date.now()).map(({ capacity, ...slot }) => {
         const free = Math.max(0, capacity - (taken.get(slot.date + slot.time) ?? 0));
-        return { ...slot, remaining: Math.min(free, offer.stock ?? free) };
+        return { remaining: Math.min(free, offer.stock ?? free), ...slot };
     });
 }
 

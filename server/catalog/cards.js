@@ -2,10 +2,12 @@ import { toDecimal } from '@townpick/rules';
 import { sql } from '../db/sql.js';
 import { cardUrl } from '../media/urls.js';
 
-/** What a list shows of the public offer `o`. */
+/** What a list shows of the public offer `o`, spelled so that it reads the same as a row and as JSON. */
 export const CARD_COLUMNS = sql`
-    o.id, o.type, o.title, o.image_path, o.price, o.old_price, o.currency, o.expires_at, o.expired, o.sold_out,
-    o.rating_count, o.rating_sum, o.category_id, o.city_id, o.vendor_id, o.vendor_name`;
+    o.id, o.type, o.title, o.image_path AS "imagePath", o.price, o.old_price AS "oldPrice", o.currency,
+    to_char(o.expires_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "expiresAt", o.expired, o.sold_out AS "soldOut",
+    o.rating_count AS "ratingCount", o.rating_sum AS "ratingSum", o.category_id AS "categoryId",
+    o.city_id AS "cityId", o.vendor_id AS "vendorId", o.vendor_name AS "vendorName"`;
 
 export const averageRating = ({ ratingSum, ratingCount }) => (ratingCount > 0 ? ratingSum / ratingCount : 0);
 

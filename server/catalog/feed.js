@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { join, raw, sql, when } from '../db/sql.js';
-import { listBanners } from './banners.js';
+import { asList, raw, sql, when } from '../db/sql.js';
+import { bannersIn, presentBanner } from './banners.js';
 import { CARD_COLUMNS, presentCard } from './cards.js';
-import { listCategories } from './categories.js';
+import { CATEGORIES } from './categories.js';
 import { withinLocation } from './cities.js';
 
 const ROW_LENGTH = 10;
@@ -37,44 +37,33 @@ const seenOffers = (viewed, userId) => sql`${viewed}::uuid[] || ARRAY(
 
 const inFavouriteCategories = (cards, seen) => sql`
     SELECT card.* FROM (
-        SELECT category_id, count(*) AS interest FROM unnest(${seen}) AS seen (id)
+        SELECT category_id, count(*) AS interest FROM unnest(${seen}) AS offer (id)
         JOIN offers USING (id) GROUP BY category_id ORDER BY interest DESC
     ) favourite, LATERAL (${sampleOf(sql`${cards} AND o.category_id = favourite.category_id`)}) card
     ORDER BY favourite.interest DESC ${ONE_ROW}`;
 
-/** Reads several named lists of cards in one round trip. */
-async function readLists({ db, settings }, queries) {
-    const wanted = Object.entries(queries).filter(([, query]) => query);
-    const selects = wanted.map(([name, query]) => sql`SELECT ${name}::text AS list, * FROM (${query}) cards`);
-    const lists = Object.fromEntries(Object.keys(queries).map((name) => [name, []]));
-    for (const row of await db.all(join(selects, ' UNION ALL ')))
-        lists[row.list].push(presentCard(settings, row));
-    return lists;
-}
-
 const withoutRepeats = (cards) => [...new Map(cards.map((card) => [card.id, card])).values()];
 
-async function readRows(context, { cityId, viewed, userId }) {
-    const seen = (viewed.length > 0 || userId) && seenOffers(viewed, userId);
+export async function getFeed({ db, settings }, { cityId, viewed }, userId) {
+    const seen = (viewed.length > 0 || userId) && sql`(SELECT ids FROM seen)::uuid[]`;
     const unseen = sql`${cardsOnSale(cityId)} ${when(seen, sql`AND o.id <> ALL (${seen})`)}`;
-    const { favourites, others, ...rows } = await readLists(context, {
-        picks: picked(cityId),
-        new: newest(cityId),
-        popular: mostBooked(cityId),
-        favourites: seen && inFavouriteCategories(unseen, seen),
-        others: sampleOf(unseen),
-    });
-    if (seen && others.length === 0) {
-        return { ...rows, ...(await readLists(context, { discover: sampleOf(cardsOnSale(cityId)) })) };
-    }
-    return { ...rows, discover: withoutRepeats([...favourites, ...others]).slice(0, ROW_LENGTH) };
-}
+    const found = await db.one(sql`
+        ${when(seen, sql`WITH seen AS (SELECT ${seenOffers(viewed, userId)} AS ids)`)}
+        SELECT ${asList(bannersIn(cityId))} AS banners, ${asList(CATEGORIES)} AS categories,
+            ${asList(picked(cityId))} AS picks, ${asList(newest(cityId))} AS new,
+            ${asList(mostBooked(cityId))} AS popular, ${asList(sampleOf(unseen))} AS others
+            ${when(seen, sql`, ${asList(inFavouriteCategories(unseen, seen))} AS favourites`)}`);
 
-export async function getFeed(context, shopper) {
-    const [banners, categories, rows] = await Promise.all([
-        listBanners(context, shopper.cityId),
-        listCategories(context.db),
-        readRows(context, shopper),
-    ]);
-    return { banners, categories, ...rows };
+    const { favourites = [], others } = found;
+    const hasSeenAll = seen && others.length === 0;
+    const discover = hasSeenAll ? await db.all(sampleOf(cardsOnSale(cityId))) : [...favourites, ...others];
+    const present = (cards) => cards.map((card) => presentCard(settings, card));
+    return {
+        banners: found.banners.map((banner) => presentBanner(settings, banner)),
+        categories: found.categories,
+        picks: present(found.picks),
+        new: present(found.new),
+        popular: present(found.popular),
+        discover: present(withoutRepeats(discover).slice(0, ROW_LENGTH)),
+    };
 }

@@ -7,15 +7,15 @@ import { presentCard } from './cards.js';
 
 export const offerIsGone = () => notFound('This offer is no longer available.');
 
-export function presentOffer(context, offer) {
+function presentOffer(context, offer) {
     const { settings } = context;
     const card = presentCard(settings, offer);
     return {
+        availablePaymentMethods: usableMethods(context, offer.paymentMethods),
         ...offer,
         ...card,
         media: presentGallery(settings, offer.media),
         deliveryFee: toDecimal(offer.deliveryFee, offer.currency),
-        availablePaymentMethods: usableMethods(context, offer.paymentMethods),
         vendor: {
             ...card.vendor,
             logoUrl: cardUrl(settings, offer.vendorLogoPath),

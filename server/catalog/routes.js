@@ -51,7 +51,7 @@ export function catalogRoutes(app, context) {
             querystring: schemas.feedQuery,
             response: { 200: schemas.feed },
         },
-        handler: ({ query, user }) => getFeed(context, { ...query, userId: user?.id }),
+        handler: ({ query, user }) => getFeed(context, query, user?.id),
     });
 
     app.get('/offers/:id', {

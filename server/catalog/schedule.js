@@ -1,4 +1,5 @@
 import { DateTime, Info } from 'luxon';
+import { LruMap } from 'toad-cache';
 
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -12,13 +13,21 @@ export const endOfDay = (day, zone) => DateTime.fromISO(day, { zone }).endOf('da
 
 export const dayOf = (instant, zone) => instant && DateTime.fromISO(instant, { zone }).toISODate();
 
+const knownOffsets = new LruMap(10_000);
+
+function offsetAt(zone, midnight) {
+    const key = `${zone.name} ${midnight}`;
+    if (knownOffsets.get(key) === undefined) knownOffsets.set(key, zone.offset(midnight));
+    return knownOffsets.get(key);
+}
+
 /**
  * Reads wall-clock times on a date and the next. A time that comes twice means the first, and one that
  * is `skipped` is read as if the clocks had not changed. Looking up an offset is slow, so each time
  * has a look-up of its own only around a clock change.
  */
 function clockAround(date, zone) {
-    const [before, after] = [-1, 3].map((days) => zone.offset(Date.parse(date) + days * DAY_MS));
+    const [before, after] = [-1, 3].map((days) => offsetAt(zone, Date.parse(date) + days * DAY_MS));
     return (day, time) => {
         const instantAt = (offset) => Date.parse(`${day}T${time}Z`) - offset * MINUTE_MS;
         const fits = (offset) => before === after || zone.offset(instantAt(offset)) === offset;

@@ -14,17 +14,32 @@ function rethrow(cause) {
     throw new DatabaseUnavailable('The database did not answer.', { cause });
 }
 
+// Sessions run in UTC, so this is "2027-01-07 22:02:48.1234+00". Going through a Date costs several times more.
+const toIsoInstant = (text) =>
+    `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
+
 // Days and instants are read as the strings that the API sends, and amounts and counts as numbers.
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const [DATE_ARRAY, TEXT_ARRAY] = [1182, 1009];
 const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, String);
 types.setTypeParser(DATE_ARRAY, pg.types.getTypeParser(TEXT_ARRAY));
-types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+types.setTypeParser(TIMESTAMPTZ, toIsoInstant);
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
 const toCamelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+function rowReaderFor(fields) {
+    const keys = fields.map((field) => toCamelCase(field.name));
+    // Copies of one object share its layout, which V8 reads several times faster than one grown key by key.
+    const blank = Object.fromEntries(keys.map((key) => [key, null]));
+    return (cells) => {
+        const row = { ...blank };
+        keys.forEach((key, index) => (row[key] = cells[index]));
+        return row;
+    };
+}
 
 // Each distinct text is prepared once per connection, so pass lists as one array value: = ANY($1).
 const statements = new Map();
@@ -44,12 +59,7 @@ function queriesOn(connection) {
         const result = await connection
             .query({ name: statement.name, text, values, rowMode: 'array' })
             .catch(rethrow);
-        const keys = (statement.keys ??= result.fields.map((field) => toCamelCase(field.name)));
-        return result.rows.map((cells) => {
-            const row = {};
-            keys.forEach((key, index) => (row[key] = cells[index]));
-            return row;
-        });
+        return result.rows.map((statement.readRow ??= rowReaderFor(result.fields)));
     }
     return {
         all,
@@ -62,13 +72,17 @@ export function openDatabase(connectionString) {
     const pool = createPool(connectionString, {
         types,
         max: 10,
+        pipeline: true,
         lock_timeout: 5000,
         statement_timeout: 10_000,
         idle_in_transaction_session_timeout: 15_000,
         options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
     });
 
-    /** Commits what `work(tx)` did, or rolls it back if it throws. */
+    /**
+     * Commits what `work(tx)` did, or rolls it back if it throws. Queries that are started together,
+     * as in `Promise.all`, run in that order and share one wait for the database.
+     */
     async function transaction(work) {
         const client = await pool.connect().catch(rethrow);
         let broken;

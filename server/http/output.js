@@ -30,3 +30,9 @@ export const refusal = z.object({
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
 });
+
+/** Checks a reply against its schema, drops every other field, and writes it. */
+export function serializerFor({ schema }) {
+    const compiled = z.compile(schema);
+    return (reply) => JSON.stringify(compiled.parse(reply));
+}

@@ -4,9 +4,8 @@ import { EVERY_MINUTE_TASKS, QUEUED_TASKS } from './tasks.js';
 export const CONCURRENCY = 4;
 
 function taskListFor(context) {
-    const bind = ([name, task]) => [
-        name,
-        async (payload) => {
+    function bind([name, task]) {
+        async function runOne(payload) {
             try {
                 await task(context, payload);
             } catch (error) {
@@ -14,8 +13,9 @@ function taskListFor(context) {
                 // The queue stores the message, and the original may quote an address.
                 throw new Error(`${name} failed`);
             }
-        },
-    ];
+        }
+        return [name, (payload) => (Array.isArray(payload) ? payload.map(runOne) : runOne(payload))];
+    }
     return Object.fromEntries(Object.entries({ ...QUEUED_TASKS, ...EVERY_MINUTE_TASKS }).map(bind));
 }
 

@@ -1,6 +1,6 @@
 // The database keeps paths such as /media/ID.webp. A picture's card size lies beside it.
 
-export const cardPathOf = (path) => path.replace(/\.\w+$/, '.card$&');
+export const cardPathOf = (path) => path.replace('.webp', '.card.webp');
 
 export const fullUrl = ({ publicUrl }, path) => (path ? publicUrl + path : null);
 

@@ -146,6 +146,7 @@ CREATE INDEX ON offer_words USING gin (words) WITH (fastupdate = off);
 
 -- Every word of an approved title: the dictionary that a typo is corrected against.
 CREATE TABLE title_words (word text COLLATE "C" PRIMARY KEY);
+CREATE INDEX ON title_words (reverse(word));
 
 CREATE TABLE picks (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

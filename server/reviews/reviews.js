@@ -12,7 +12,7 @@ export function publicName(fullName) {
 
 const REVIEWS = sql`SELECT r.*, u.full_name FROM reviews r JOIN users u ON u.id = r.user_id`;
 
-const present = (review) => ({ ...review, author: publicName(review.fullName) });
+const present = (review) => ({ author: publicName(review.fullName), ...review });
 
 export async function listReviews(db, offerId, paging) {
     if (!(await db.one(sql`SELECT id FROM public_offers WHERE id = ${offerId}`))) throw offerIsGone();

@@ -4,6 +4,7 @@ import { withinLocation } from '../catalog/cities.js';
 import { mapPage, pageOf } from '../db/page.js';
 import { sql, when } from '../db/sql.js';
 import { usableMethods } from '../payments/provider.js';
+import { cityTerm } from './indexing.js';
 import { correctionsOf } from './typos.js';
 import { finishedWords, queryWords } from './words.js';
 
@@ -39,14 +40,14 @@ const ALL_OFFERS = sql`SELECT ${CARD_COLUMNS}, o.published_at FROM public_offers
  * Offers that have every term of at least one reading. The weights run from description to title, too
  * far apart for many matches in one field to outweigh one in the next.
  */
-function offersMatching(readings) {
+function offersMatching(readings, { cityId }) {
     const required = readings.map((terms) => terms.join(' & ')).join(' | ');
     const ranked = readings.flat().join(' | ');
     return sql`
         SELECT ${CARD_COLUMNS}, o.published_at,
             (ts_rank('{0, 0.0001, 0.01, 1}', w.words, ${ranked}::tsquery) * 1e6)::integer AS rank
         FROM public_offers o JOIN offer_words w ON w.offer_id = o.id
-        WHERE w.words @@ ${required}::tsquery`;
+        WHERE w.words @@ (${required}::tsquery ${when(cityId, sql`&& ${cityTerm(cityId)}`)})`;
 }
 
 export async function searchOffers(context, { q, sort, cursor, limit, ...filters }) {
@@ -57,7 +58,7 @@ export async function searchOffers(context, { q, sort, cursor, limit, ...filters
         const page = await pageOf(
             db,
             sql`${offers} ${conditionsOf(context, filters)}`,
-            { ...order, counted: true },
+            { counted: true, ...order },
             paging,
         );
         return mapPage(page, (offer) => presentCard(settings, offer));
@@ -70,7 +71,7 @@ export async function searchOffers(context, { q, sort, cursor, limit, ...filters
     const finished = finishedWords(q);
     const termFor = (word) => (finished.includes(word) ? `'${word}'` : `'${word}':*`);
 
-    const asTyped = offersMatching([words.map(termFor)]);
+    const asTyped = offersMatching([words.map(termFor)], filters);
     const page = await pageFrom(asTyped);
     if (page.items.length > 0) return page;
     // A later page can be empty although earlier ones matched.
@@ -81,6 +82,7 @@ export async function searchOffers(context, { q, sort, cursor, limit, ...filters
     return pageFrom(
         offersMatching(
             corrections.map(({ corrected, others }) => [`'${corrected}':A`, ...others.map(termFor)]),
+            filters,
         ),
     );
 }

@@ -16,12 +16,20 @@ function oneSlipFrom(word) {
     return [`${word}_`, ...slips.map((slip) => slip.join(''))];
 }
 
+const startsWith = (text, start) => sql`${text} BETWEEN ${start} AND ${`${start}\u{10ffff}`}`;
+
 async function titleWordsNear(db, word) {
-    const { length } = [...word];
+    const letters = [...word];
+    const { length } = letters;
     if (length < SHORTEST_CORRECTED) return [];
+    // One slip leaves the start or the end of a word as it was, and there is an index for each.
+    const [start, end] = [letters, letters.toReversed()].map((run) =>
+        run.slice(0, (length - 1) / 2).join(''),
+    );
     const rows = await db.all(sql`
         SELECT word FROM title_words
-        WHERE length(word) BETWEEN ${length - 1} AND ${length + 1} AND word <> ${word}
+        WHERE (${startsWith(sql`word`, start)} OR ${startsWith(sql`reverse(word)`, end)})
+            AND length(word) BETWEEN ${length - 1} AND ${length + 1} AND word <> ${word}
             AND word LIKE ANY (${oneSlipFrom(word)})`);
     return rows.map((row) => row.word);
 }

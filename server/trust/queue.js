@@ -30,10 +30,10 @@ export async function listQueue({ db, settings }, { kind, ...paging }) {
     const page = await pageOf(db, waiting, { by: ['created_at', 'id'] }, paging);
     const [labels, counts] = await Promise.all([labelsFor(db, page.items), countByKind(db)]);
     return mapPage({ ...page, counts }, (item, place) => ({
-        ...item,
-        ...labels[place],
         imageUrl: cardUrl(settings, labels[place].imagePath),
         onHold:
             ['vendors', 'offers'].includes(item.kind) && reviewBlock(item.subject, labels[place]) !== null,
+        ...item,
+        ...labels[place],
     }));
 }

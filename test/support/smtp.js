@@ -8,6 +8,7 @@ import { freePort } from './townpick.js';
 export async function startSmtp() {
     const port = await freePort();
     const mailbox = createMailbox();
+    const fullInboxes = new Set();
     let server;
 
     async function onData(stream, { envelope }, done) {
@@ -21,6 +22,8 @@ export async function startSmtp() {
             disabledCommands: ['AUTH', 'STARTTLS'],
             disableReverseLookup: true,
             closeTimeout: 1,
+            onRcptTo: ({ address }, session, done) =>
+                done(fullInboxes.has(address) ? new Error('Mailbox full') : null),
             onData,
         });
         return new Promise((resolve) => server.listen(port, '127.0.0.1', resolve));
@@ -29,6 +32,7 @@ export async function startSmtp() {
     await start();
     return {
         mailbox,
+        fullInboxes,
         settings: { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'Townpick <hello@townpick.test>' },
         start,
         stop: () => new Promise((resolve) => server.close(resolve)),
