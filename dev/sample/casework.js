@@ -1,4 +1,4 @@
-// Work for the admin's queue, and a vendor and an offer in every state.
+// Work for the admin's queue, and a vendor in every state.
 import { sql } from '@townpick/server/db/sql.js';
 import { editOffer } from '@townpick/server/offers/editing.js';
 import { submitOffer } from '@townpick/server/offers/review.js';

@@ -6,6 +6,8 @@ export const PAYMENT_LABELS = {
     partial: { label: 'Partial', icon: 'pie-chart-outline' },
 };
 
+export const PAYMENT_OPTIONS = Object.entries(PAYMENT_LABELS).map(([value, look]) => ({ value, ...look }));
+
 export const BOOKING_STATUS_TAGS = {
     pending: { label: 'Pending', icon: 'time', tone: 'pending' },
     confirmed: { label: 'Confirmed', icon: 'checkmark-circle', tone: 'confirmed' },

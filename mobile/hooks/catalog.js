@@ -1,20 +1,22 @@
 import { readKeyword } from '@townpick/rules';
 import { usePrefs } from '../stores/prefs';
 import { useFilters, useSearch } from '../stores/search';
-import { addDays } from '../utils/dates';
+import { addDays, firstOfMonth } from '../utils/dates';
 import { useLocation } from './places';
-import { useChange, usePagedData, useServerData } from './serverData';
+import { LOOKUP_FRESH_MS, useChange, usePagedData, useServerData } from './serverData';
 import { useSettled } from './useSettled';
 
 const MINUTE_MS = 60_000;
 
 export function useCategories() {
-    const { data } = useServerData(['categories'], (api) => api.catalog.listCategories(), {
+    const query = useServerData(['categories'], (api) => api.catalog.listCategories(), {
         shared: true,
         keep: true,
+        staleTime: LOOKUP_FRESH_MS,
     });
-    const categories = data?.items ?? [];
+    const categories = query.data?.items ?? [];
     return {
+        query,
         options: categories.map(({ id, name, icon }) => ({ value: id, label: name, icon })),
         nameOf: (categoryId) => categories.find(({ id }) => id === categoryId)?.name,
     };
@@ -38,7 +40,7 @@ export function useSearchResults() {
     const { value: keyword, error: keywordProblem } = readKeyword(useSettled(typed));
     const { cityId } = useLocation();
     const search = { q: keyword || undefined, cityId, categoryId, sort, ...useFilters() };
-    return { results: useOffers(search), searchKey: JSON.stringify(search), keyword, keywordProblem };
+    return { results: useOffers(search), searchKey: JSON.stringify(search), keywordProblem };
 }
 
 export const useOffer = (id) =>
@@ -48,7 +50,11 @@ export const useOffer = (id) =>
 export const useAvailability = (id, firstDay) =>
     useServerData(
         ['availability', id, firstDay],
-        (api) => api.catalog.getAvailability(id, { from: firstDay, to: addDays(firstDay, 61) }),
+        (api) =>
+            api.catalog.getAvailability(id, {
+                from: firstDay,
+                to: addDays(firstOfMonth(addDays(firstDay, 62)), -1),
+            }),
         { shared: true },
     );
 

@@ -1,10 +1,11 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useServices } from '../services';
 import { dropDraft, updateDraft, useDraft } from '../stores/drafts';
 import { isAboveZero } from '../utils/bookings';
 import { quoteFor } from '../utils/money';
 import { uniqueKey } from '../utils/uniqueKey';
-import { useChange } from './serverData';
+import { useChange, useRemember } from './serverData';
 
 /** The offer's payment methods that both the server and this build of the app can take. */
 export function useUsableMethods(offer) {
@@ -28,6 +29,11 @@ export function useCheckout(offer, onBooked) {
     const [busy, setBusy] = useState(false);
     const underWay = useRef(false);
     const send = useChange((api, { request, key }) => api.bookings.create(request, key));
+
+    const remember = useRemember();
+    const navigation = useNavigation();
+    // Only the move to the confirmation may leave while money is on its way.
+    usePreventRemove(busy, ({ data }) => data.action.type === 'RESET' && navigation.dispatch(data.action));
 
     const unsettled = draft.attempt;
     const details = unsettled?.details ?? draft.details;
@@ -63,15 +69,17 @@ export function useCheckout(offer, onBooked) {
         underWay.current = true;
         setBusy(true);
         setProblem(null);
-        let attempt = unsettled;
         try {
-            attempt ??= await beginAttempt();
-            onBooked(await send.run(attempt));
+            const attempt = unsettled ?? (await beginAttempt());
+            updateDraft(offer.id, { attempt });
+            const booking = await send.run(attempt);
+            remember(['booking', booking.id], booking);
+            onBooked(booking);
             dropDraft(offer.id);
         } catch (error) {
             const stillUnknown = error.outcomeUnknown || (unsettled && wasTurnedAway(error));
-            updateDraft(offer.id, { attempt: stillUnknown ? attempt : undefined });
-            if (error.status !== 401) setProblem(error);
+            if (!stillUnknown) updateDraft(offer.id, { attempt: undefined });
+            if (error.status !== 401) setProblem({ code: error.code, message: error.message, amounts });
         }
         underWay.current = false;
         setBusy(false);
@@ -91,6 +99,6 @@ export function useCheckout(offer, onBooked) {
         confirm,
         busy,
         problem,
-        unsettled: Boolean(unsettled),
+        unsettled: Boolean(unsettled) && !busy,
     };
 }

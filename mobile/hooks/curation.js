@@ -12,5 +12,4 @@ export const useRemoveEntry = (list) =>
 export const useReorder = (list) =>
     useChange((api, ids) => api.admin.reorderEntries(list, ids), { done: 'Order saved' });
 
-export const useTimeZones = () =>
-    useServerData(['time zones'], (api) => api.admin.listTimeZones()).data?.items ?? [];
+export const useTimeZones = () => useServerData(['time zones'], (api) => api.admin.listTimeZones());

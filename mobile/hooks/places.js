@@ -2,12 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 import { chooseLocation, usePrefs } from '../stores/prefs';
 import { useUser } from '../stores/session';
 import { findPosition } from '../utils/position';
-import { useChange, useServerData } from './serverData';
+import { LOOKUP_FRESH_MS, useChange, useServerData } from './serverData';
 
 export function useCities(options) {
     const query = useServerData(['cities'], (api) => api.catalog.listCities(), {
         shared: true,
         keep: true,
+        staleTime: LOOKUP_FRESH_MS,
         ...options,
     });
     const cities = query.data?.items ?? [];
@@ -23,9 +24,12 @@ export function useLocation() {
     const mode = usePrefs((prefs) => prefs.locationMode);
     const deviceCityId = usePrefs((prefs) => prefs.cityId);
     const user = useUser();
-    const { query, find } = useCities({ staleTime: 60 * 60_000 });
-
     const chosenId = mode ? deviceCityId : user?.defaultCityId;
+    // The list on the device is enough while it has the chosen city, which spares Home a call.
+    const staleTime = ({ state }) =>
+        state.data?.items.some(({ id }) => id === chosenId) ? 'static' : LOOKUP_FRESH_MS;
+    const { query, find } = useCities({ staleTime });
+
     const city = find(chosenId);
     const wasRemoved = query.isSuccess && !city;
     const cityId = (!wasRemoved && chosenId) || null;

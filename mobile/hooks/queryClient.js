@@ -40,5 +40,6 @@ export function createQueryClient({ crashReports, onSignedOut }) {
             mutations: { networkMode: 'always', gcTime: 0 },
         },
     });
+    client.setQueryDefaults([{ keep: true }], { gcTime: Infinity });
     return client;
 }

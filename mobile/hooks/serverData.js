@@ -5,6 +5,9 @@ import { useServices } from '../services';
 import { showProblem, showToast } from '../stores/overlays';
 import { useUser } from '../stores/session';
 
+/** How long a list that rows look names up in stays fresh, so that scrolling does not fetch it again. */
+export const LOOKUP_FRESH_MS = 10_000;
+
 /**
  * Data belongs to the signed-in user unless it is `shared`, so no account can see another's.
  * With `keep`, it stays on the device for use offline. A screen out of view fetches nothing, and
@@ -22,6 +25,13 @@ function useQueryOptions(key, { shared = false, keep = false, ...options } = {})
 export function useServerData(key, read, options) {
     const { api } = useServices();
     return useQuery({ ...useQueryOptions(key, options), queryFn: () => read(api) });
+}
+
+/** Keeps what a change answered as the data of `key`, so that its screen opens without a call. */
+export function useRemember() {
+    const queryClient = useQueryClient();
+    const { queryKey: scope } = useQueryOptions([]);
+    return (key, data) => queryClient.setQueryData([...scope, ...key], data);
 }
 
 const joinPages = ({ pages }) => ({

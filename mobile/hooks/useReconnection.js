@@ -1,5 +1,5 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
-import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../services';
@@ -14,12 +14,15 @@ configure({ reachabilityShouldRun: () => false });
 export function useReconnection() {
     const { api } = useServices();
     const queryClient = useQueryClient();
-    useQuery({
-        queryKey: ['health'],
-        queryFn: api.catalog.checkHealth,
-        enabled: useOffline(),
-        refetchInterval: RECHECK_MS,
-    });
+    const offline = useOffline();
+
+    useEffect(() => {
+        if (!offline) return;
+        const check = () =>
+            queryClient.prefetchQuery({ queryKey: ['health'], queryFn: () => api.catalog.checkHealth() });
+        const timer = setInterval(check, RECHECK_MS);
+        return () => clearInterval(timer);
+    }, [offline, api, queryClient]);
 
     useEffect(() => addEventListener(({ isConnected }) => isConnected === false && setOffline(true)), []);
 

@@ -58,9 +58,5 @@ export function useVersions() {
         };
     }
 
-    /** "Restaurants · Porto" */
-    const placeOf = ({ categoryId, cityId }) =>
-        [nameOf(categoryId), find(cityId)?.label].filter(Boolean).join(' · ');
-
-    return { ofProfile, ofOffer, placeOf };
+    return { ofProfile, ofOffer };
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useSession } from './session';
 
 /**
  * By offer id: what is `typed` in its form, the checked `details` that go to Checkout, and any
@@ -16,3 +17,11 @@ export const updateDraft = (offerId, changes) =>
 export const dropDraft = (offerId) => useDrafts.setState({ [offerId]: undefined });
 
 export const dropAllDrafts = () => useDrafts.setState({}, true);
+
+// Drafts outlast a session that lapses, but only for the person who typed them.
+let lastUserId;
+useSession.subscribe(({ user }) => {
+    if (!user) return;
+    if (lastUserId && lastUserId !== user.id) dropAllDrafts();
+    lastUserId = user.id;
+});

@@ -17,3 +17,5 @@ const fold = (text) =>
         .toLowerCase();
 
 export const includesText = (text, typed) => fold(text).includes(fold(typed.trim()));
+
+export const firstPictureOf = (media) => media.find(({ cardUrl }) => cardUrl)?.cardUrl;

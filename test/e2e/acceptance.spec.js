@@ -119,6 +119,7 @@ test('Acceptance check 8: review eligibility', async ({ town: { given }, phone, 
     await vendor.open('/vendor/incoming');
     await vendor.tap('Confirm');
     await vendor.tap('Complete');
+    await vendor.tap('Yes, complete it');
     await vendor.sees('Completed');
 
     await phone.page.reload();

@@ -87,6 +87,41 @@ test('a double tap books once', async ({ phone, bookedTotals }) => {
     expect(await bookedTotals()).toEqual(['70.00']);
 });
 
+test('Checkout cannot be left, and paid for again, while a payment is on its way', async ({
+    town,
+    phone,
+    bookedTotals,
+}) => {
+    const held = new Promise((hold) => phone.page.route(`${town.url}/bookings`, hold, { times: 1 }));
+    await payOnline(phone);
+    const route = await held;
+
+    await phone.tap('Back');
+    await expect(phone.button('Confirm')).toBeDisabled();
+
+    await route.continue();
+    await phone.sees('Order sent');
+    expect(await bookedTotals()).toEqual(['70.00']);
+});
+
+test("someone else who signs in after a session ends does not get the first person's draft", async ({
+    town,
+    phone,
+    bookedTotals,
+}) => {
+    phone.expectFailedRequest(/401/);
+    await town.db.run(sql`DELETE FROM sessions`);
+    await phone.choose(/^Cash/);
+    await phone.tap('Confirm');
+
+    await phone.enterCode('other@example.test', 'Tiago Faria');
+
+    await phone.sees('Nothing to check out yet');
+    await phone.tap('Back');
+    await expect(phone.field('Delivery address')).toHaveValue('');
+    expect(await bookedTotals()).toEqual([]);
+});
+
 test('a price that changes in mid-checkout is shown, and asked about again', async ({
     town,
     phone,

@@ -69,6 +69,7 @@ test('from an empty database to an ordered pick', async ({ town, phone: admin, n
         await vendor.sees(missing);
     await vendor.inspect('offer-editor-incomplete');
     await vendor.type('Title', 'Pastry box');
+    await vendor.seesNo('Enter a title.');
     await vendor.upload('Add photos or videos', sampleFile('offers/bakery-box.jpg'));
     await vendor.sees('Photo 1');
     await vendor.type('Price', '13,5');
@@ -136,6 +137,8 @@ test('the editor applies slots at once, holds back a price, and undoes no sale',
     await phone.choose('22', phone.page.getByRole('radiogroup', { name: 'Hour' }));
     await phone.inspect('time-sheet');
     await phone.tap('Set 22:00');
+    await phone.tap('Save and send for review');
+    await phone.sees(/^Tap Add slot to keep this slot/);
     await phone.tap('Add slot');
     await phone.sees('22:00–11:00 next day');
 
@@ -147,6 +150,30 @@ test('the editor applies slots at once, holds back a price, and undoes no sale',
 
     const { price, stock, slots } = await ok(guest.get(`/offers/${offer.id}`));
     expect([price, stock, slots.length]).toEqual(['100.00', 7, 9]);
+});
+
+test('a saved gallery can be reordered and added to', async ({ town: { given }, phone }) => {
+    const vendor = await given.vendor();
+    const media = [
+        await uploaded(vendor.owner, 'offers/kayak.jpg'),
+        await uploaded(vendor.owner, 'offers/pizza.jpg'),
+    ];
+    const { id } = await given.service({ vendor, media });
+    await signedIn(phone, vendor.owner);
+    await phone.open(`/vendor/offer/${id}`);
+
+    await phone.tap('Move Photo 2 up');
+    await phone.upload('Add photos or videos', sampleFile('video/kayak.mp4'));
+    await phone.sees('Video 3');
+    await phone.tap('Save and send for review');
+    await phone.sees('Sent for review');
+
+    const saved = await ok(vendor.owner.get(`/vendor/offers/${id}`));
+    expect(saved.media.map(({ url }) => new URL(url).pathname)).toEqual([
+        media[1].path,
+        media[0].path,
+        expect.stringMatching(/\.mp4$/),
+    ]);
 });
 
 test('changing stock takes three taps and the number', async ({ town: { given, guest }, phone }) => {

@@ -21,8 +21,8 @@ test("a vendor's day: find, confirm, deliver, complete and cancel", async ({ tow
     await expect(phone.group('Cash to collect: €28.00')).toBeVisible();
     await phone.sees('This goes to Porto, outside Lisbon.');
     await phone.inspect('incoming-order');
-    for (const move of ['Confirm', 'Mark delivered', 'Complete'])
-        await phone.tap(move, phone.group(order.reference));
+    for (const move of ['Confirm', 'Mark delivered', 'Yes, delivered', 'Complete', 'Yes, complete it'])
+        await phone.tap(move);
     await phone.sees('Completed');
 
     await phone.tap('Clear the search');

@@ -1,10 +1,9 @@
 import { LIMITS, readPhone } from '@townpick/rules';
 import { useForm } from 'react-hook-form';
-import { SelectField, TextField } from '../../components/forms';
+import { CityField, TextField } from '../../components/forms';
 import { Button, Screen } from '../../components/ui';
 import { useSaveProfile } from '../../hooks/account';
 import { changedValues, formValuesOf, submitting, useLeaveGuard } from '../../hooks/forms';
-import { useCities } from '../../hooks/places';
 import { useUser } from '../../stores/session';
 import { optional, text } from '../../utils/readers';
 
@@ -15,7 +14,6 @@ export function ProfileScreen() {
     });
     const leave = useLeaveGuard(form);
     const save = useSaveProfile();
-    const cities = [{ value: null, label: 'All locations' }, ...useCities().options];
     const submit = submitting(form, () => save.run(changedValues(form)).then(() => leave()));
 
     return (
@@ -40,12 +38,12 @@ export function ProfileScreen() {
                 kind="phone"
                 read={optional(readPhone)}
             />
-            <SelectField
+            <CityField
                 form={form}
                 name="defaultCityId"
                 label="Default city"
                 hint="Shown until you choose a location on a phone."
-                options={cities}
+                none="All locations"
             />
         </Screen>
     );

@@ -1,8 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { AdminFrame } from '../../components/admin';
 import { CURATED_LISTS } from '../../components/curation';
-import { MoveButtons } from '../../components/forms';
-import { Button, Card, EmptyState, ListRow, Loaded, Picture, Row, Stack, Tag } from '../../components/ui';
+import {
+    Button,
+    Card,
+    EmptyState,
+    ListRow,
+    Loaded,
+    MoveButtons,
+    Picture,
+    Row,
+    Stack,
+    Tag,
+} from '../../components/ui';
 import { useEntries, useReorder } from '../../hooks/curation';
 import { moved } from '../../utils/lists';
 import { styles } from './styles/CuratedListScreen.styles';

@@ -5,7 +5,6 @@ import { ShopperReview } from '../../components/reviews';
 import { PictureHeading } from '../../components/trust';
 import { Button, Caption, Card, LoadedScreen, Notice, Row, Section, TextButton } from '../../components/ui';
 import { useDismissReport, useRemoveReview, useReportRecord } from '../../hooks/admin';
-import { useVersions } from '../../hooks/useVersions';
 import { showDay } from '../../utils/dates';
 
 function Actions({ report: { id, subject, subjectId, vendor, offer } }) {
@@ -39,7 +38,6 @@ function Actions({ report: { id, subject, subjectId, vendor, offer } }) {
 
 function ReportReview({ report }) {
     const navigation = useNavigation();
-    const { placeOf } = useVersions();
     const { vendor, offer, review } = report;
     const isOpen = report.status === 'open';
     const offerIsLive = offer?.status === 'published' && vendor.state === 'verified';
@@ -90,7 +88,7 @@ function ReportReview({ report }) {
             )}
             <Section title="The vendor">
                 <Card>
-                    <VendorRow vendor={vendor} place={placeOf(vendor)} />
+                    <VendorRow vendor={vendor} />
                 </Card>
             </Section>
             <Caption>The reporter is told what you decide. The vendor never learns who reported.</Caption>

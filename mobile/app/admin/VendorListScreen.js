@@ -14,7 +14,6 @@ import {
 import { VENDOR_STATE_TAGS } from '../../constants/labels';
 import { useVendorList } from '../../hooks/admin';
 import { useSettled } from '../../hooks/useSettled';
-import { useVersions } from '../../hooks/useVersions';
 
 const STATES = [
     { value: null, label: 'All' },
@@ -25,7 +24,6 @@ export function VendorListScreen() {
     const [typed, setTyped] = useState('');
     const [state, setState] = useState(null);
     const vendors = useVendorList({ q: useSettled(typed), state });
-    const { placeOf } = useVersions();
 
     return (
         <AdminFrame
@@ -45,7 +43,7 @@ export function VendorListScreen() {
                 }
                 renderItem={(vendor) => (
                     <Card>
-                        <VendorRow vendor={vendor} place={placeOf(vendor)} />
+                        <VendorRow vendor={vendor} />
                         {vendor.status === 'active' && (
                             <Row key={vendor.id}>
                                 <VerifyButton vendor={vendor} />

@@ -12,7 +12,7 @@ import { useVersions } from '../../hooks/useVersions';
 import { showDate } from '../../utils/dates';
 
 function VendorRecord({ vendor }) {
-    const { ofProfile, placeOf } = useVersions();
+    const { ofProfile } = useVersions();
     const [showingProfile, setShowingProfile] = useState(false);
     const { state, reason, appeal, review } = vendor;
     return (
@@ -27,7 +27,7 @@ function VendorRecord({ vendor }) {
                 header={
                     <>
                         <Card>
-                            <VendorHeading vendor={vendor} place={placeOf(vendor)} />
+                            <VendorHeading vendor={vendor} />
                             <Button
                                 title={`${showingProfile ? 'Hide' : 'Show'} profile and documents`}
                                 icon="document-text-outline"

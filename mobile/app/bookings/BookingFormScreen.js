@@ -6,6 +6,7 @@ import { FormSkeleton, LoadedScreen } from '../../components/ui';
 import { useOffer } from '../../hooks/catalog';
 import { useSlotChoice } from '../../hooks/useSlotChoice';
 import { typedInDraft } from '../../stores/drafts';
+import { useUser } from '../../stores/session';
 import { text } from '../../utils/readers';
 
 function BookingForm({ offer }) {
@@ -44,8 +45,11 @@ function BookingForm({ offer }) {
     );
 }
 
-export const BookingFormScreen = ({ route }) => (
-    <LoadedScreen title="Choose a date" query={useOffer(route.params.id)} skeleton={<FormSkeleton />}>
-        {(offer) => <BookingForm offer={offer} />}
-    </LoadedScreen>
-);
+export function BookingFormScreen({ route }) {
+    const user = useUser();
+    return (
+        <LoadedScreen title="Choose a date" query={useOffer(route.params.id)} skeleton={<FormSkeleton />}>
+            {(offer) => <BookingForm key={user?.id} offer={offer} />}
+        </LoadedScreen>
+    );
+}

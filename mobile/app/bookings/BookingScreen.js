@@ -1,8 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { CancellationNotes, ReceiptLine, ReceiptTotal, Ticket } from '../../components/bookings';
-import { IconLine } from '../../components/offers';
 import { RateOffer } from '../../components/reviews';
-import { Button, Card, Divider, ListRow, LoadedScreen, RowGroup, Screen } from '../../components/ui';
+import {
+    Button,
+    Card,
+    Divider,
+    IconLine,
+    ListRow,
+    LoadedScreen,
+    RowGroup,
+    Screen,
+} from '../../components/ui';
 import { useAddToCalendar, useBooking, useBookingMove } from '../../hooks/bookings';
 import { useOffline } from '../../stores/connection';
 import { askFirst } from '../../stores/overlays';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { notificationAsync } from 'expo-haptics';
 import { PaymentChoice, ReceiptLine, ReceiptTotal } from '../../components/bookings';
-import { IconLine } from '../../components/offers';
 import { PictureHeading, VerifiedBadge } from '../../components/trust';
 import {
     AmountBar,
     Button,
     Card,
     Divider,
+    IconLine,
     EmptyState,
     LoadedScreen,
     Notice,
@@ -20,6 +20,7 @@ import { useDraft } from '../../stores/drafts';
 import { useUser } from '../../stores/session';
 import { cancelTerms, cashMoment, isAboveZero, showCount, showSlotTime } from '../../utils/bookings';
 import { showFullDay } from '../../utils/dates';
+import { isSame } from '../../utils/lists';
 import { showMoney } from '../../utils/money';
 
 function Outcome({ checkout: { problem, unsettled, amounts }, currency }) {
@@ -36,7 +37,8 @@ function Outcome({ checkout: { problem, unsettled, amounts }, currency }) {
             />
         );
     }
-    if (problem?.code === 'total_changed') {
+    // Until the offer has reloaded, only the server's own message has the new total.
+    if (problem?.code === 'total_changed' && !isSame(problem.amounts, amounts)) {
         return (
             <Notice
                 tone="danger"

@@ -69,8 +69,11 @@ function OrderForm({ offer }) {
     );
 }
 
-export const OrderFormScreen = ({ route }) => (
-    <LoadedScreen title="Your order" query={useOffer(route.params.id)} skeleton={<FormSkeleton />}>
-        {(offer) => <OrderForm offer={offer} />}
-    </LoadedScreen>
-);
+export function OrderFormScreen({ route }) {
+    const user = useUser();
+    return (
+        <LoadedScreen title="Your order" query={useOffer(route.params.id)} skeleton={<FormSkeleton />}>
+            {(offer) => <OrderForm key={user?.id} offer={offer} />}
+        </LoadedScreen>
+    );
+}

@@ -1,3 +1,4 @@
+import { readKeyword } from '@townpick/rules';
 import { useState } from 'react';
 import { OfferRow } from '../../components/offers';
 import {
@@ -27,12 +28,13 @@ import { styles } from './styles/SearchScreen.styles';
 export function SearchScreen() {
     const { typed, categoryId } = useSearch();
     const filters = useFilters();
-    const { results, keyword, keywordProblem, searchKey } = useSearchResults();
+    const { results, keywordProblem, searchKey } = useSearchResults();
     const { city, placeOf } = useLocation();
     const categories = useCategories();
     const [filtering, setFiltering] = useState(false);
 
     const filterCount = filtersInForce(filters).length;
+    const keyword = readKeyword(typed).value;
     const rememberKeyword = () => keyword && noteSearch(keyword);
 
     function clearFilters() {

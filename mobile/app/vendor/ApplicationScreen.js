@@ -4,6 +4,7 @@ import { useState } from 'react';
 import {
     Button,
     Card,
+    EmptyState,
     Fact,
     FormSkeleton,
     LoadedScreen,
@@ -103,7 +104,7 @@ function Application({ vendor }) {
                             title="Previous"
                             variant="outline"
                             disabled={uploading}
-                            onPress={() => setIndex(index - 1)}
+                            onPress={submitting(form, () => setIndex(index - 1))}
                         />
                     )}
                     <Button
@@ -126,14 +127,39 @@ function Application({ vendor }) {
     );
 }
 
+function CannotApply(words) {
+    const navigation = useNavigation();
+    return (
+        <Screen title="Sell on Townpick">
+            <EmptyState icon="storefront-outline" {...words} action="Go back" onAction={navigation.goBack} />
+        </Screen>
+    );
+}
+
 export function ApplicationScreen() {
     // Saving the first step makes the user a vendor, which must not restart the form.
-    const [resuming] = useState(useUser()?.role === 'vendor');
+    const [role] = useState(useUser()?.role);
     const business = useMyBusiness();
-    if (!resuming) return <Application />;
+    if (role === 'admin')
+        return (
+            <CannotApply
+                title="Admins cannot sell"
+                message="Nobody may approve their own business. Apply from another account."
+            />
+        );
+    if (role === 'shopper') return <Application />;
     return (
         <LoadedScreen title="Sell on Townpick" query={business} fresh skeleton={<FormSkeleton />}>
-            {(vendor) => <Application vendor={vendor} />}
+            {(vendor) =>
+                ['verified', 'suspended'].includes(vendor.state) ? (
+                    <CannotApply
+                        title="You have a business here already"
+                        message="Find it under Account, in the Vendor area."
+                    />
+                ) : (
+                    <Application vendor={vendor} />
+                )
+            }
         </LoadedScreen>
     );
 }

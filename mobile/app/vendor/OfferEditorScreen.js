@@ -1,6 +1,7 @@
 import { LIMITS } from '@townpick/rules';
 import { useWatch } from 'react-hook-form';
 import {
+    CategoryField,
     ChipsField,
     DayField,
     DaysField,
@@ -12,7 +13,6 @@ import { PriceFields, SlotsField, StockField } from '../../components/offerEdito
 import { OfferPreview } from '../../components/offers';
 import { FormSkeleton, LoadedScreen, Notice, Screen, Section, TextButton } from '../../components/ui';
 import { EditorActions, ReviewNotice } from '../../components/vendor';
-import { useCategories } from '../../hooks/catalog';
 import { useOfferEditor } from '../../hooks/editors';
 import { changedValues } from '../../hooks/forms';
 import { useArchiveOffer, useOfferToEdit } from '../../hooks/vendor';
@@ -91,7 +91,7 @@ function OfferEditor({ offer, vendor, cities }) {
                 read={text(LIMITS.description)}
                 multiline
             />
-            <SelectField form={form} name="categoryId" label="Category" options={useCategories().options} />
+            <CategoryField form={form} />
             <SelectField
                 form={form}
                 name="cityId"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useVersions } from '../../hooks/useVersions';
 import { showDate } from '../../utils/dates';
+import { firstPictureOf } from '../../utils/lists';
 import { OfferPreview, Price } from '../offers';
 import { PictureHeading, VerifiedBadge } from '../trust';
 import { Caption, Card, Notice, Row, Section, TextButton } from '../ui';
@@ -29,7 +30,7 @@ export function OfferReview({ submission: { vendor, offer, isEdit, blocked } }) 
         <>
             <Card>
                 <PictureHeading
-                    imageUrl={shown.media.find(({ cardUrl }) => cardUrl)?.cardUrl}
+                    imageUrl={firstPictureOf(shown.media)}
                     size={48}
                     title={shown.title}
                     end={

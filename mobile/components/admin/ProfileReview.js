@@ -31,13 +31,13 @@ function DuplicateWarning({ duplicate: { id, name, state, same } }) {
 }
 
 export function ProfileReview({ submission: { vendor, profile } }) {
-    const { ofProfile, placeOf } = useVersions();
+    const { ofProfile } = useVersions();
     const { coverUrl, media } = profile.after;
     const pictures = coverUrl ? [{ url: coverUrl, kind: 'image' }, ...media] : media;
     return (
         <>
             <Card>
-                <VendorRow vendor={vendor} place={placeOf(vendor)} />
+                <VendorRow vendor={vendor} />
             </Card>
             {profile.duplicates.map((duplicate) => (
                 <DuplicateWarning key={duplicate.id} duplicate={duplicate} />

@@ -1,7 +1,6 @@
 import { LIMITS, readPhone } from '@townpick/rules';
-import { useCities } from '../../hooks/places';
 import { text } from '../../utils/readers';
-import { SelectField, TextField } from '../forms';
+import { CityField, TextField } from '../forms';
 
 export const BLANK_DELIVERY = { recipient: '', phone: '', address: '', cityId: null };
 
@@ -22,12 +21,6 @@ export const DeliveryFields = ({ form }) => (
             kind="address"
             read={text(LIMITS.address, 'Enter the delivery address.')}
         />
-        <SelectField
-            form={form}
-            name="cityId"
-            label="City"
-            missing="Choose the delivery city."
-            options={useCities().options}
-        />
+        <CityField form={form} />
     </>
 );

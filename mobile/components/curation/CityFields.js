@@ -9,7 +9,8 @@ const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({ value: code, labe
 
 export function CityFields({ form, entry, entries }) {
     const [parentId, timeZone] = useWatch({ control: form.control, name: ['parentId', 'timeZone'] });
-    const zones = [...new Set([timeZone, ...useTimeZones()])]
+    const knownZones = useTimeZones();
+    const zones = [...new Set([timeZone, ...(knownZones.data?.items ?? [])])]
         .filter(Boolean)
         .map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }));
     const parents = entries.filter((city) => !city.parentId && city.id !== entry?.id);
@@ -60,6 +61,7 @@ export function CityFields({ form, entry, entries }) {
                         label="Time zone"
                         missing="Choose a time zone."
                         options={zones}
+                        query={knownZones}
                     />
                     <SelectField
                         form={form}

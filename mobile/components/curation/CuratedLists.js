@@ -1,8 +1,7 @@
 import { LIMITS } from '@townpick/rules';
-import { useCities } from '../../hooks/places';
 import { showDate } from '../../utils/dates';
 import { degrees, text } from '../../utils/readers';
-import { CheckField, DayField, PictureField, SelectField, TextField } from '../forms';
+import { CheckField, CityField, DayField, PictureField, TextField } from '../forms';
 import { Card } from '../ui';
 import { CityFields } from './CityFields';
 import { IconField } from './IconField';
@@ -33,12 +32,7 @@ const BannerFields = ({ form }) => (
             read={text(LIMITS.title, 'Enter a headline.')}
         />
         <OfferField form={form} name="offer" label="Offer" none="No offer" />
-        <SelectField
-            form={form}
-            name="cityId"
-            label="Shown in"
-            options={[{ value: null, label: 'Everywhere' }, ...useCities().options]}
-        />
+        <CityField form={form} label="Shown in" none="Everywhere" />
         <Card flush>
             <CheckField
                 form={form}

@@ -6,15 +6,16 @@ import { Caption, Icon, Row, Stack, Text } from '../ui';
 export function useField({ form, name, read, missing }) {
     const validate = (value) => (missing && !value ? missing : (read?.(value).error ?? true));
     const { field, fieldState } = useController({ control: form.control, name, rules: { validate } });
-    return {
-        value: field.value,
-        onChange: field.onChange,
-        attach: field.ref,
-        error: fieldState.error?.message,
-    };
+    const error = fieldState.error?.message;
+
+    function onChange(value) {
+        if (error) form.clearErrors(name);
+        field.onChange(value);
+    }
+    return { value: field.value, onChange, attach: field.ref, error };
 }
 
-export function FieldError({ message }) {
+function FieldError({ message }) {
     useAnnouncement(message);
     return (
         <Row top gap={5} role="alert">

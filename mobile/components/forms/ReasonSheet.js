@@ -2,6 +2,7 @@ import { LIMITS } from '@townpick/rules';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { submitting } from '../../hooks/forms';
+import { askToDiscard } from '../../stores/overlays';
 import { text } from '../../utils/readers';
 import { Button, Row, Sheet, Text } from '../ui';
 import { TextField } from './TextField';
@@ -25,6 +26,7 @@ export function ReasonSheet({
             .then(onClose)
             .then(() => onDone?.()),
     );
+    const goBack = async () => (!isDirty || (await askToDiscard())) && onClose();
     return (
         <Sheet {...sheet} unsaved={isDirty} onClose={onClose}>
             {message && <Text color="secondary">{message}</Text>}
@@ -38,7 +40,7 @@ export function ReasonSheet({
                 multiline
             />
             <Row gap={12} wrap>
-                <Button title="Go back" variant="outline" fill onPress={onClose} />
+                <Button title="Go back" variant="outline" fill onPress={goBack} />
                 <Button
                     title={action}
                     variant="danger"

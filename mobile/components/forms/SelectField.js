@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { includesText } from '../../utils/lists';
-import { Caption, RadioRow, RowGroup, SearchBox, Sheet } from '../ui';
+import { Caption, NotLoaded, RadioRow, RowGroup, SearchBox, Sheet } from '../ui';
 import { PickerField } from './PickerField';
 
 const SEARCHABLE_FROM = 12;
@@ -39,14 +39,15 @@ export function OptionList({ label, options, value, onChoose }) {
     );
 }
 
-export const OptionSheet = ({ title, onClose, ...list }) => (
+/** Pass the `query` that the options come from, if any, so that the sheet can wait for it or retry it. */
+export const OptionSheet = ({ title, query, onClose, ...list }) => (
     <Sheet title={title} tall={list.options.length >= SEARCHABLE_FROM} onClose={onClose}>
-        <OptionList label={title} {...list} />
+        {query && !query.data ? <NotLoaded query={query} /> : <OptionList label={title} {...list} />}
     </Sheet>
 );
 
-export const SelectField = ({ options, ...field }) => (
+export const SelectField = ({ options, query, ...field }) => (
     <PickerField {...field} show={(value) => options.find((option) => option.value === value)?.label}>
-        {(picker) => <OptionSheet {...picker} options={options} />}
+        {(picker) => <OptionSheet {...picker} options={options} query={query} />}
     </PickerField>
 );

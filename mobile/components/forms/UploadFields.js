@@ -1,7 +1,19 @@
 import { LIMITS } from '@townpick/rules';
 import { useUploads } from '../../hooks/uploads';
 import { moved } from '../../utils/lists';
-import { Button, Caption, Card, IconButton, Picture, ProgressBar, Row, RowGroup, Stack, Text } from '../ui';
+import {
+    Button,
+    Caption,
+    Card,
+    IconButton,
+    MoveButtons,
+    Picture,
+    ProgressBar,
+    Row,
+    RowGroup,
+    Stack,
+    Text,
+} from '../ui';
 import { DocumentPicture } from './DocumentPicture';
 import { Field, useField } from './Field';
 import { styles } from './styles/UploadFields.styles';
@@ -58,8 +70,12 @@ export function PictureField({ form, name, missing, wide, ...field }) {
     );
 }
 
-function useUploadList({ form, name, read }, toEntry, options) {
-    const { value: entries, onChange, error } = useField({ form, name, read });
+function useUploadList(
+    { form, name },
+    { toEntry = (upload) => upload, arrange = (list) => list, ...options },
+) {
+    const { value: entries, onChange: store, error } = useField({ form, name });
+    const onChange = (list) => store(arrange(list));
     const uploads = useUploads({
         ...options,
         onUploaded: (upload) => onChange([...form.getValues(name), toEntry(upload)]),
@@ -70,9 +86,10 @@ function useUploadList({ form, name, read }, toEntry, options) {
 
 /** Photos and videos, in the order that shoppers see them. */
 export function GalleryField({ form, name, ...field }) {
-    const { entries, onChange, remove, uploads, error } = useUploadList({ form, name }, (upload) => upload, {
-        videos: true,
-    });
+    const { entries, onChange, remove, uploads, error } = useUploadList(
+        { form, name },
+        { videos: true, arrange: (items) => items.map((item, order) => ({ ...item, order })) },
+    );
     return (
         <Field {...field} note={`${entries.length} of ${LIMITS.galleryItems}`} error={error}>
             {entries.length > 0 && (
@@ -116,27 +133,11 @@ export function GalleryField({ form, name, ...field }) {
     );
 }
 
-export const MoveButtons = ({ title, index, count, disabled, onMove }) => (
-    <>
-        <IconButton
-            icon="arrow-up"
-            label={`Move ${title} up`}
-            disabled={disabled || index === 0}
-            onPress={() => onMove(-1)}
-        />
-        <IconButton
-            icon="arrow-down"
-            label={`Move ${title} down`}
-            disabled={disabled || index === count - 1}
-            onPress={() => onMove(1)}
-        />
-    </>
-);
-
-export function DocumentsField({ form, name, read, ...field }) {
-    const { entries, remove, uploads, error } = useUploadList({ form, name, read }, (upload) => upload.url, {
-        documents: true,
-    });
+export function DocumentsField({ form, name, ...field }) {
+    const { entries, remove, uploads, error } = useUploadList(
+        { form, name },
+        { documents: true, toEntry: (upload) => upload.url },
+    );
     return (
         <Field {...field} note={`${entries.length} of ${LIMITS.documents}`} error={error}>
             {entries.length > 0 && (

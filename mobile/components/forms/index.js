@@ -1,3 +1,4 @@
+export * from './CatalogFields';
 export * from './ChoiceFields';
 export * from './CountField';
 export * from './DayField';

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gradients, sizes } from '../../constants/theme';
 import { showPrice } from '../../utils/money';
+import { VerifiedBadge } from '../trust';
 import { Chip, Picture, Row, Stack, Text, Touch } from '../ui';
 import { styles } from './styles/Hero.styles';
 
@@ -14,11 +15,7 @@ function Banner({ banner: { imageUrl, headline, offerId, offer }, size }) {
         <View style={[styles.slide, size]}>
             <Picture url={imageUrl} style={StyleSheet.absoluteFill} />
             <LinearGradient {...gradients.shadeBottom} style={styles.words}>
-                {offer && (
-                    <Text variant="eyebrow" color="white" lines={1}>
-                        {offer.vendorName}
-                    </Text>
-                )}
+                {offer && <VerifiedBadge vendor={{ name: offer.vendorName, verified: true }} onPicture />}
                 <Row style={styles.caption}>
                     <Stack gap={0} fill>
                         <Text variant="display" color="white" lines={3}>

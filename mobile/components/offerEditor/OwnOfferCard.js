@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { showShortDate } from '../../utils/dates';
+import { firstPictureOf } from '../../utils/lists';
 import { showPrice } from '../../utils/money';
 import { Rating } from '../offers';
 import { PictureHeading } from '../trust';
@@ -41,7 +42,7 @@ export function OwnOfferCard({ offer, onChangeStock }) {
         <Card>
             <Touch onPress={() => navigation.navigate('OfferEditor', { id: offer.id })}>
                 <PictureHeading
-                    imageUrl={offer.media.find(({ cardUrl }) => cardUrl)?.cardUrl}
+                    imageUrl={firstPictureOf(offer.media)}
                     title={title}
                     above={
                         <Row wrap gap={4}>

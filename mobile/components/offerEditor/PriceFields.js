@@ -1,5 +1,5 @@
-import { PAYMENT_METHODS, readPrice, toDecimal, toMinor } from '@townpick/rules';
-import { PAYMENT_LABELS } from '../../constants/labels';
+import { PARTIAL_PERCENT, readPrice, toDecimal, toMinor } from '@townpick/rules';
+import { PAYMENT_OPTIONS } from '../../constants/labels';
 import { useDashboard } from '../../hooks/vendor';
 import { isAboveZero } from '../../utils/bookings';
 import { quoteFor, savingOf, showMoney } from '../../utils/money';
@@ -7,8 +7,6 @@ import { NUMBER_READERS } from '../../utils/offerForm';
 import { optional } from '../../utils/readers';
 import { ChipsField, TextField } from '../forms';
 import { Notice, Row } from '../ui';
-
-const METHODS = PAYMENT_METHODS.map((value) => ({ value, ...PAYMENT_LABELS[value] }));
 
 function Saving({ offer }) {
     const { price, oldPrice, currency } = offer;
@@ -25,7 +23,8 @@ function Saving({ offer }) {
 }
 
 function depositHint(offer) {
-    if (!offer.partialPercent) return 'From 10 to 90. The rest is paid in cash.';
+    if (!offer.partialPercent)
+        return `From ${PARTIAL_PERCENT.min} to ${PARTIAL_PERCENT.max}. The rest is paid in cash.`;
     const { dueNow, dueInCash } = quoteFor(offer, 1, 'partial');
     return `For one: ${showMoney(dueNow, offer.currency)} now and ${showMoney(dueInCash, offer.currency)} in cash.`;
 }
@@ -52,7 +51,7 @@ export function PriceFields({ form, offer }) {
                 <TextField {...amount} name="oldPrice" label="Old price" hint="Optional" fill />
             </Row>
             <Saving offer={offer} />
-            {offer.type === 'product' && (
+            {(offer.type === 'product' || form.formState.errors.deliveryFee) && (
                 <TextField
                     {...amount}
                     name="deliveryFee"
@@ -66,7 +65,7 @@ export function PriceFields({ form, offer }) {
                 name="paymentMethods"
                 label="Ways to pay"
                 hint={cashOnly && 'Only cash can be taken for now.'}
-                options={METHODS}
+                options={PAYMENT_OPTIONS}
             />
             {offer.paymentMethods.includes('partial') && (
                 <TextField

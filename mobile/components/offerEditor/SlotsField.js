@@ -9,17 +9,16 @@ import { Button, Card, IconButton, ListRow, Row, RowGroup } from '../ui';
 const DAYS = MONDAY_FIRST.map((value) => ({ value, label: WEEKDAYS[value].slice(0, 3) }));
 const readCapacity = wholeNumber(1, LIMITS.stock);
 
-function SlotComposer({ slots, onChange }) {
-    const form = useForm({ defaultValues: { weekdays: [], start: '10:00', end: '11:00', capacity: '' } });
-
+function SlotComposer({ form, slots, onChange }) {
     const add = submitting(form, ({ weekdays, start, end, capacity }) => {
         const all = [
             ...slots,
             ...weekdays.map((weekday) => ({ weekday, start, end, capacity: readCapacity(capacity).value })),
         ];
         const message = slotsProblem(all);
-        if (message) form.setError('start', { message });
-        else onChange(all);
+        if (message) return form.setError('start', { message });
+        form.setValue('weekdays', []);
+        onChange(all);
     });
 
     return (
@@ -49,7 +48,12 @@ function SlotComposer({ slots, onChange }) {
 
 /** The week's slots, with one row for all the days that share a time. */
 export function SlotsField({ form, cityName }) {
-    const { value: slots, onChange, error } = useField({ form, name: 'slots' });
+    const composer = useForm({ defaultValues: { weekdays: [], start: '10:00', end: '11:00', capacity: '' } });
+    const nothingHalfAdded = () =>
+        composer.getValues('weekdays').length > 0
+            ? { error: 'Tap Add slot to keep this slot, or untick its days.' }
+            : {};
+    const { value: slots, onChange, error } = useField({ form, name: 'slots', read: nothingHalfAdded });
     return (
         <Field label="Weekly slots" note={cityName && `${cityName} time`} error={error}>
             {slots.length > 0 && (
@@ -71,7 +75,7 @@ export function SlotsField({ form, cityName }) {
                     ))}
                 </RowGroup>
             )}
-            <SlotComposer slots={slots} onChange={onChange} />
+            <SlotComposer form={composer} slots={slots} onChange={onChange} />
         </Field>
     );
 }

@@ -3,17 +3,10 @@ import { PAYMENT_LABELS } from '../../constants/labels';
 import { isAboveZero } from '../../utils/bookings';
 import { showDate } from '../../utils/dates';
 import { showMoney } from '../../utils/money';
-import { Caption, Chip, Icon, Notice, Row, Section, Stack, Text } from '../ui';
+import { Caption, Chip, IconLine, Notice, Row, Section, Stack, Text } from '../ui';
 import { Price, Rating, SavingTag, UnavailableTag } from './Price';
 
 const FEW_LEFT = 10;
-
-export const IconLine = ({ icon, children }) => (
-    <Row top gap={6}>
-        <Icon name={icon} size={16} color="secondary" />
-        <Caption>{children}</Caption>
-    </Row>
-);
 
 function methodTitle(offer, method, usableMethods) {
     const { label } = PAYMENT_LABELS[method];

@@ -1,6 +1,6 @@
-import { PAYMENT_METHODS, readPriceBound } from '@townpick/rules';
+import { readPriceBound } from '@townpick/rules';
 import { useForm } from 'react-hook-form';
-import { PAYMENT_LABELS } from '../../constants/labels';
+import { PAYMENT_OPTIONS } from '../../constants/labels';
 import { formValuesOf, submitting } from '../../hooks/forms';
 import { NO_FILTERS, setFilters, useFilters } from '../../stores/search';
 import { CheckField, ChipsField, TextField } from '../forms';
@@ -11,7 +11,6 @@ const TYPES = [
     { value: 'service', label: 'Services' },
     { value: 'product', label: 'Products' },
 ];
-const METHODS = PAYMENT_METHODS.map((value) => ({ value, ...PAYMENT_LABELS[value] }));
 const BLANK = { ...NO_FILTERS, minPrice: '', maxPrice: '' };
 
 export function FiltersSheet({ currency, onClose }) {
@@ -58,7 +57,7 @@ export function FiltersSheet({ currency, onClose }) {
                     fill
                 />
             </Row>
-            <ChipsField form={form} name="payment" label="Ways to pay" options={METHODS} />
+            <ChipsField form={form} name="payment" label="Ways to pay" options={PAYMENT_OPTIONS} />
             <RowGroup>
                 <CheckField
                     form={form}

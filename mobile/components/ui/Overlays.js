@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Modal, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { hideToast, useOverlays } from '../../stores/overlays';
 import { Button } from './Button';
 import { Icon, IconBadge } from './Icon';
@@ -11,10 +12,10 @@ import { styles } from './styles/Overlays.styles';
 export function ToastMessage() {
     const toast = useOverlays((overlays) => overlays.toast);
     const { top } = useSafeAreaInsets();
+    useAnnouncement(toast?.message);
 
     useEffect(() => {
         if (!toast) return;
-        AccessibilityInfo.announceForAccessibility(toast.message);
         const timer = setTimeout(hideToast, toast.isProblem ? 6000 : 3500);
         return () => clearTimeout(timer);
     }, [toast]);

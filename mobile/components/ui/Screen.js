@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../constants/theme';
@@ -68,7 +68,8 @@ export function Screen({ footer, scroll = true, children, ...titleBar }) {
  */
 export function LoadedScreen({ query, fresh, title, skeleton, children }) {
     const navigation = useNavigation();
-    const data = (!fresh || query.isFetchedAfterMount) && usableData(query);
+    const [openedAt] = useState(Date.now);
+    const data = (!fresh || query.dataUpdatedAt >= openedAt) && usableData(query);
     if (data) return children(data);
     return (
         <Screen title={title}>

@@ -20,7 +20,7 @@ export const EmptyState = ({ icon, tone, title, message, action, onAction }) => 
     </Stack>
 );
 
-export function ErrorState({ query: { error, refetch } }) {
+function ErrorState({ query: { error, refetch } }) {
     if (error.status === 403) {
         return (
             <EmptyState

@@ -1,14 +1,28 @@
 import { useBookingMove } from '../../hooks/bookings';
 import { useOffline } from '../../stores/connection';
+import { askFirst } from '../../stores/overlays';
 import { isAboveZero } from '../../utils/bookings';
 import { callPhone } from '../../utils/links';
 import { showMoney } from '../../utils/money';
 import { BookingSummary, CancellationNotes, ReceiptLine } from '../bookings';
 import { ReasonButton } from '../forms';
-import { IconLine } from '../offers';
-import { Button, IconButton, Notice, Row, Stack, Text } from '../ui';
+import { Button, IconButton, IconLine, Notice, Row, Stack, Text } from '../ui';
 
 const ONWARD_MOVES = { confirm: 'Confirm', deliver: 'Mark delivered', complete: 'Complete' };
+
+// These take Confirm's place on the card and cannot be undone, so a stray second tap must not make them.
+const QUESTIONS = {
+    deliver: {
+        title: 'Has it been delivered?',
+        message: 'It can no longer be cancelled after this.',
+        yes: 'Yes, delivered',
+    },
+    complete: {
+        title: 'Is it all done?',
+        message: 'This closes the booking, and the shopper can rate it.',
+        yes: 'Yes, complete it',
+    },
+};
 
 function Moves({ booking }) {
     const { id, kind, actions, blocked, amountPaid, currency } = booking;
@@ -16,6 +30,11 @@ function Moves({ booking }) {
     const move = useBookingMove(id);
     const onward = Object.keys(ONWARD_MOVES).find((action) => actions.includes(action) || blocked[action]);
     if (!onward) return null;
+
+    async function moveOn() {
+        const question = QUESTIONS[onward];
+        if (!question || (await askFirst({ ...question, harmless: true }))) move.start({ action: onward });
+    }
 
     const cancellation = {
         title: `Cancel this ${kind}?`,
@@ -40,7 +59,7 @@ function Moves({ booking }) {
                     fill
                     busy={move.busy}
                     disabled={offline || Boolean(blocked[onward])}
-                    onPress={() => move.start({ action: onward })}
+                    onPress={moveOn}
                 />
             </Row>
         </>

@@ -1,8 +1,6 @@
 import { LIMITS, readEmail, readPhone, readSocialLink, readWebsite, SOCIAL_NETWORKS } from '@townpick/rules';
-import { useCategories } from '../../hooks/catalog';
-import { useCities } from '../../hooks/places';
 import { optional, text } from '../../utils/readers';
-import { DocumentsField, GalleryField, PictureField, SelectField, TextField } from '../forms';
+import { CategoryField, CityField, DocumentsField, GalleryField, PictureField, TextField } from '../forms';
 import { PositionField } from './PositionField';
 
 export const BusinessFields = ({ form }) => (
@@ -13,13 +11,7 @@ export const BusinessFields = ({ form }) => (
             label="Business name"
             read={text(LIMITS.name, 'Enter the name of your business.')}
         />
-        <SelectField
-            form={form}
-            name="categoryId"
-            label="Category"
-            missing="Choose a category."
-            options={useCategories().options}
-        />
+        <CategoryField form={form} />
         <TextField
             form={form}
             name="description"
@@ -28,13 +20,7 @@ export const BusinessFields = ({ form }) => (
             read={text(LIMITS.description)}
             multiline
         />
-        <SelectField
-            form={form}
-            name="cityId"
-            label="City"
-            missing="Choose a city."
-            options={useCities().options}
-        />
+        <CityField form={form} />
         <TextField
             form={form}
             name="address"

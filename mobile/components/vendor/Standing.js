@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LIMITS } from '@townpick/rules';
 import { useForm } from 'react-hook-form';
 import { VENDOR_STATE_TAGS } from '../../constants/labels';
-import { submitting } from '../../hooks/forms';
+import { submitting, useLeaveGuard } from '../../hooks/forms';
 import { useAppeal } from '../../hooks/vendor';
 import { showDate } from '../../utils/dates';
 import { text } from '../../utils/readers';
@@ -53,6 +53,7 @@ const STANDINGS = {
 function AppealForm() {
     const form = useForm({ defaultValues: { message: '' } });
     const appeal = useAppeal();
+    useLeaveGuard(form);
     return (
         <>
             <TextField
