@@ -26,7 +26,7 @@ const border = (files, ...patterns) => ({
 });
 
 export default defineConfig([
-    globalIgnores(['**/.expo', '**/.data', '**/dist', 'test/.output', 'mobile/ios', 'mobile/android']),
+    globalIgnores(['**/.expo', '**/dist', 'test/.output', 'mobile/ios', 'mobile/android']),
     js.configs.recommended,
     { ignores: APP_CODE, languageOptions: { globals: globals.node } },
     { files: APP_CODE, extends: [expo] },

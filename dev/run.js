@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { runCommand } from '@townpick/server/bin/runCommand.js';
 import { migrate } from '@townpick/server/db/migrate.js';
@@ -18,7 +19,8 @@ function environmentFor(host, onLan) {
         ...ports,
         ...EXPO_ENV,
         DATABASE_URL: process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
-        MEDIA_DIR: join(import.meta.dirname, '.data'),
+        // The database outlives a checkout, so the pictures that it names must too.
+        MEDIA_DIR: process.env.MEDIA_DIR || join(homedir(), '.townpick-dev'),
         HOST: onLan ? '0.0.0.0' : 'localhost',
         PUBLIC_URL: apiUrl,
         CORS_ORIGINS: [host, 'localhost', '127.0.0.1']

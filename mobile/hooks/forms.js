@@ -21,7 +21,7 @@ function showRefusal(form, error) {
     problems.forEach(([name, message], index) =>
         form.setError(name, { message }, { shouldFocus: index === 0 }),
     );
-    return problems.length;
+    return problems.map(([, message]) => message);
 }
 
 /**
@@ -29,20 +29,20 @@ function showRefusal(form, error) {
  * toast. On a `long` form, whose errors may be out of view, a toast also points to them.
  */
 export function submitting(form, action, { long = false } = {}) {
-    const pointOut = (count) =>
+    const pointOut = (messages) =>
         long &&
-        showProblem(count === 1 ? 'One field needs another look.' : `${count} fields need another look.`);
+        showProblem(messages.length === 1 ? messages[0] : `${messages.length} fields need another look.`);
     const submit = form.handleSubmit(
         async (values) => {
             try {
                 await action(values);
             } catch (error) {
                 const shown = showRefusal(form, error);
-                if (shown > 0) pointOut(shown);
+                if (shown.length > 0) pointOut(shown);
                 else showProblem(error.message);
             }
         },
-        (errors) => pointOut(Object.keys(errors).length),
+        (errors) => pointOut(Object.values(errors).map(({ message }) => message)),
     );
     return () => submit();
 }

@@ -7,7 +7,7 @@ const REFERENCE_CHARACTERS = '23456789CDFGHJKMNPQRTVWXY';
 
 const randomCharacter = () => REFERENCE_CHARACTERS[randomInt(REFERENCE_CHARACTERS.length)];
 
-export const newReference = () => `TP-${Array.from({ length: 6 }, randomCharacter).join('')}`;
+const newReference = () => `TP-${Array.from({ length: 6 }, randomCharacter).join('')}`;
 
 /** Stores a booking whose stock is already taken, tells both sides, and gives its id. */
 export async function createBooking(tx, booking) {

@@ -4,7 +4,7 @@ import { sql, valuesOf } from '../db/sql.js';
 import { notAllowed, notFound } from '../http/errors.js';
 
 /** "Ana Sofia Ribeiro" shows as "Ana R.". Anything like an e-mail address is left out. */
-export function publicName(fullName) {
+function publicName(fullName) {
     const [first, ...others] = fullName.split(/\s+/).filter((word) => !word.includes('@'));
     if (!first) return 'A shopper';
     return others.length > 0 ? `${first} ${[...others.at(-1)][0].toUpperCase()}.` : first;

@@ -120,7 +120,7 @@ const VENDOR_STATE_WALKS = [
 
 const ADMIN_STOPS = [
     ['admin', 'Curation', signIn(LOGINS.admin.email), /^Admin/],
-    ['queue', /longest wait first/, /^Review queue/],
+    ['queue', /items waiting/, /^Review queue/],
     ['review-offer-edit', 'What changed', choose(/^Offers/), /Sunset kayak/],
     ['review-offer', 'As sent', 'Back', /Green clay facial/],
     ['review-vendor', 'Possible duplicate', 'Back', choose(/^Vendors/), /Trilho Norte/],

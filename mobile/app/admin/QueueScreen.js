@@ -1,7 +1,7 @@
 import { countOf } from '@townpick/rules';
 import { useState } from 'react';
 import { AdminFrame, QueueCard } from '../../components/admin';
-import { ChoiceChips, EmptyState, PagedList, Rail } from '../../components/ui';
+import { ChoiceChips, EmptyState, PagedList, Row } from '../../components/ui';
 import { useQueue, useQueueCounts } from '../../hooks/admin';
 import { useCities } from '../../hooks/places';
 
@@ -16,19 +16,19 @@ export function QueueScreen() {
     return (
         <AdminFrame
             title="Review queue"
-            subtitle={counts && `${countOf(total, 'item')}, longest wait first`}
+            subtitle={counts && `${countOf(total, 'item')} waiting`}
             scroll={false}
         >
             <PagedList
                 query={useQueue(kind)}
                 header={
-                    <Rail role="radiogroup" aria-label="Kind">
+                    <Row wrap role="radiogroup" aria-label="Kind">
                         <ChoiceChips
                             options={[{ value: null, label: 'All' }, ...options]}
                             value={kind}
                             onChange={setKind}
                         />
-                    </Rail>
+                    </Row>
                 }
                 renderItem={(item) => <QueueCard item={item} cityName={find(item.cityId)?.name} />}
                 empty={

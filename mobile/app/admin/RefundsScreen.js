@@ -31,7 +31,7 @@ function FailingRefund({
 }
 
 export const RefundsScreen = () => (
-    <AdminFrame title="Failing refunds" subtitle="Also retried by themselves" scroll={false}>
+    <AdminFrame title="Refunds" subtitle="That keep failing" scroll={false}>
         <PagedList
             query={useFailingRefunds()}
             renderItem={(refund) => <FailingRefund refund={refund} />}

@@ -28,7 +28,7 @@ export function VendorListScreen() {
     return (
         <AdminFrame
             title="Vendors"
-            subtitle={vendors.data && `${countOf(showTotal(vendors.data), 'vendor')}, newest first`}
+            subtitle={vendors.data && countOf(showTotal(vendors.data), 'vendor')}
             scroll={false}
         >
             <PagedList

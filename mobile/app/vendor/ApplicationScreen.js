@@ -96,7 +96,7 @@ function Application({ vendor }) {
         <Screen
             key={index}
             title="Sell on Townpick"
-            subtitle="Each step is saved, so you can come back"
+            subtitle="Each step is saved as you go"
             footer={
                 <Row gap={12}>
                     {index > 0 && (

@@ -68,7 +68,7 @@ export const CURATED_LISTS = {
         title: 'Our picks',
         noun: 'pick',
         icon: 'ribbon-outline',
-        purpose: 'The offers that lead Home',
+        purpose: 'First on Home',
         sortable: true,
         describe: ({ offer, note, lastDay }) => ({
             imageUrl: offer.imageUrl,
@@ -83,7 +83,7 @@ export const CURATED_LISTS = {
         title: 'Banners',
         noun: 'banner',
         icon: 'images-outline',
-        purpose: 'The pictures at the top of Home',
+        purpose: 'At the top of Home',
         sortable: true,
         describe: ({ imageUrl, headline, offer }) => ({
             imageUrl,
@@ -98,7 +98,7 @@ export const CURATED_LISTS = {
         title: 'Categories',
         noun: 'category',
         icon: 'grid-outline',
-        purpose: 'How offers are grouped',
+        purpose: 'Groups of offers',
         sortable: true,
         describe: ({ icon, name }) => ({ icon, title: name }),
         blank: { name: '', icon: null },
@@ -109,7 +109,7 @@ export const CURATED_LISTS = {
         title: 'Cities',
         noun: 'city',
         icon: 'business-outline',
-        purpose: 'Where Townpick is open',
+        purpose: 'Where we are open',
         describe: ({ parentId, label, currency, timeZone }) => ({
             icon: parentId ? 'map' : 'business',
             title: label,

@@ -16,7 +16,11 @@ export const EmptyState = ({ icon, tone, title, message, action, onAction }) => 
                 {message}
             </Text>
         )}
-        {action && <Button title={action} onPress={onAction} />}
+        {action && (
+            <Stack style={styles.action}>
+                <Button title={action} onPress={onAction} />
+            </Stack>
+        )}
     </Stack>
 );
 
