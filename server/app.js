@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
@@ -55,12 +54,13 @@ export async function buildApp(context) {
     app.setSerializerCompiler(serializerFor);
     app.setErrorHandler(replyWithError);
 
-    await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-    await app.register(cors, {
-        origin: settings.corsOrigins,
-        methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-        maxAge: 7200,
-    });
+    if (settings.corsOrigins.length > 0) {
+        await app.register(cors, {
+            origin: settings.corsOrigins,
+            methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+            maxAge: 7200,
+        });
+    }
     await app.register(rateLimit, {
         max: settings.rateLimitPerMinute,
         errorResponseBuilder: (request, { after }) => tooMany(`Too many requests. Try again in ${after}.`),

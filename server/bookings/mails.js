@@ -88,7 +88,7 @@ export const queueBookingNews = (tx, bookingId, event, sides) =>
     );
 
 export async function mailBookingNews({ db, mail }, { bookingId, event, side }) {
-    const booking = await db.one(sql`
+    const booking = await db.oneWide(sql`
         SELECT b.kind, b.title, b.reference, b.units, b.vendor_name, b.vendor_address, b.shopper_name,
             b.date, b.time, b.end_time, b.offer_city_name, b.note, b.recipient, b.address, b.city_name, b.phone,
             b.total, b.amount_paid, b.currency, b.cancelled_by, b.cancel_reason, reader.email

@@ -55,7 +55,7 @@ export function presentBooking(settings, booking, side) {
     };
 }
 
-export const readBooking = (db, bookingId) => db.one(sql`${BOOKING_ROWS} WHERE b.id = ${bookingId}`);
+export const readBooking = (db, bookingId) => db.oneWide(sql`${BOOKING_ROWS} WHERE b.id = ${bookingId}`);
 
 /** The user's side of a booking. To anyone else, it does not exist. */
 export function sideOf(user, booking) {

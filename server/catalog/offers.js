@@ -25,7 +25,7 @@ function presentOffer(context, offer) {
 }
 
 export async function getOffer(context, offerId) {
-    const offer = await context.db.one(sql`
+    const offer = await context.db.oneWide(sql`
         SELECT o.*, category.name AS category_name, city.label AS city_name, pick.note AS pick_note
         FROM public_offers o
         JOIN categories category ON category.id = o.category_id

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { createPool } from './connection.js';
+import { jsonRowReaderFor, rowReaderFor, types } from './rows.js';
 
 /** The database could not be reached or did not answer in time. Trying again may work. */
 export class DatabaseUnavailable extends Error {}
@@ -12,33 +13,6 @@ const PASSING_FAILURES = /^(08|40|53|55P03|57|25P03)/;
 function rethrow(cause) {
     if (cause instanceof pg.DatabaseError && !PASSING_FAILURES.test(cause.code)) throw cause;
     throw new DatabaseUnavailable('The database did not answer.', { cause });
-}
-
-// Sessions run in UTC, so this is "2027-01-07 22:02:48.1234+00". Going through a Date costs several times more.
-const toIsoInstant = (text) =>
-    `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
-
-// Days and instants are read as the strings that the API sends, and amounts and counts as numbers.
-const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
-const [DATE_ARRAY, TEXT_ARRAY] = [1182, 1009];
-const types = new pg.TypeOverrides();
-types.setTypeParser(DATE, String);
-types.setTypeParser(DATE_ARRAY, pg.types.getTypeParser(TEXT_ARRAY));
-types.setTypeParser(TIMESTAMPTZ, toIsoInstant);
-types.setTypeParser(INT8, Number);
-types.setTypeParser(NUMERIC, Number);
-
-const toCamelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
-
-function rowReaderFor(fields) {
-    const keys = fields.map((field) => toCamelCase(field.name));
-    // Copies of one object share its layout, which V8 reads several times faster than one grown key by key.
-    const blank = Object.fromEntries(keys.map((key) => [key, null]));
-    return (cells) => {
-        const row = { ...blank };
-        keys.forEach((key, index) => (row[key] = cells[index]));
-        return row;
-    };
 }
 
 // Each distinct text is prepared once per connection, so pass lists as one array value: = ANY($1).
@@ -59,10 +33,21 @@ function queriesOn(connection) {
         const result = await connection
             .query({ name: statement.name, text, values, rowMode: 'array' })
             .catch(rethrow);
-        return result.rows.map((statement.readRow ??= rowReaderFor(result.fields)));
+        return result.rows.map((statement.readRow ??= rowReaderFor(result.fields.map(({ name }) => name))));
     }
+
+    /** As `one`, for a row of dozens of columns. pg pays for each column, so the row comes as one JSON value. */
+    async function oneWide({ text, values }) {
+        const asJson = `SELECT to_json(wide) AS json FROM (${text}) wide`;
+        const [found] = await all({ text: asJson, values });
+        if (!found) return undefined;
+        const readJson = (statementFor(asJson).readJson ??= jsonRowReaderFor(Object.keys(found.json)));
+        return readJson(found.json);
+    }
+
     return {
         all,
+        oneWide,
         one: async (query) => (await all(query))[0],
         run: async (query) => void (await all(query)),
     };
@@ -72,6 +57,9 @@ export function openDatabase(connectionString) {
     const pool = createPool(connectionString, {
         types,
         max: 10,
+        // A new connection has to plan every statement again.
+        idleTimeoutMillis: 0,
+        keepAlive: true,
         pipeline: true,
         lock_timeout: 5000,
         statement_timeout: 10_000,

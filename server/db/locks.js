@@ -13,7 +13,7 @@ export const lockCheckout = (tx, { userId, idempotencyKey }) =>
 export const lockVendor = (tx, vendorId) => tx.run(sql`SELECT lock_vendor(${vendorId})`);
 
 /** Locks an offer in any state, and gives it back only if it is public. */
-export const lockOffer = (tx, offerId) => tx.one(sql`SELECT * FROM lock_offer(${offerId})`);
+export const lockOffer = (tx, offerId) => tx.oneWide(sql`SELECT * FROM lock_offer(${offerId})`);
 
 /** Makes transactions that name the same thing take turns, where there is no row to lock. */
 export const lockName = (tx, name) => tx.run(sql`SELECT ${lockOn(name)}`);
