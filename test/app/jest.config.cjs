@@ -29,4 +29,4 @@ function projectFor(platform) {
 }
 
 // With a cold cache, a file's first test also waits for React Native to be compiled.
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 };
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000, maxWorkers: 2 };

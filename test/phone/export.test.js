@@ -15,7 +15,10 @@ const readJson = (...path) => JSON.parse(readFileSync(join(...path), 'utf8'));
 
 async function exportFor(platform, ...options) {
     const folder = mkdtempSync(join(scratch, platform));
-    await runExpo(['export', '--platform', platform, '--output-dir', folder, ...options], SETTINGS);
+    await runExpo(
+        ['export', '--platform', platform, '--output-dir', folder, '--max-workers', '2', ...options],
+        SETTINGS,
+    );
     return { folder, bundle: readJson(folder, 'metadata.json').fileMetadata[platform].bundle };
 }
 

@@ -8,8 +8,12 @@ export const APP_FOLDER = join(import.meta.dirname, '../../.output/web');
 export const API_PLACEHOLDER = 'API-ADDRESS-OF-THIS-TEST';
 
 export default function exportApp() {
-    execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', APP_FOLDER], {
-        cwd: join(import.meta.dirname, '../../../dev'),
-        env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_API_URL: API_PLACEHOLDER },
-    });
+    execFileSync(
+        process.execPath,
+        [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', APP_FOLDER, '--max-workers', '2'],
+        {
+            cwd: join(import.meta.dirname, '../../../dev'),
+            env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_API_URL: API_PLACEHOLDER },
+        },
+    );
 }

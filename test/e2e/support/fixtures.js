@@ -18,7 +18,10 @@ async function serveApp(apiUrl) {
     await host.register(serveStatic, { root: APP_FOLDER });
     host.get('/_expo/static/js/*', async ({ url }, reply) => {
         const script = await readFile(join(APP_FOLDER, url), 'utf8');
-        return reply.type('text/javascript').send(script.replace(API_PLACEHOLDER, apiUrl()));
+        return reply
+            .type('text/javascript')
+            .header('cache-control', 'max-age=3600')
+            .send(script.replace(API_PLACEHOLDER, apiUrl()));
     });
     host.setNotFoundHandler((request, reply) => reply.sendFile('index.html'));
     return { url: await host.listen({ host: '127.0.0.1', port: 0 }), close: () => host.close() };
