@@ -64,7 +64,8 @@ export function openDatabase(connectionString) {
         lock_timeout: 5000,
         statement_timeout: 10_000,
         idle_in_transaction_session_timeout: 15_000,
-        options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+        // At the default page cost, made for spinning disks, a list is sorted whole rather than read in order.
+        options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c random_page_cost=1.1',
     });
 
     /**

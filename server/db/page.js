@@ -2,7 +2,7 @@ import { invalid } from '../http/errors.js';
 import { join, raw, sql, when } from './sql.js';
 
 // Counting stops here, so that a first page costs the same however many rows follow.
-const COUNT_UP_TO = 100;
+const COUNT_UP_TO = 50;
 
 function readCursor(cursor, length) {
     const values = Buffer.from(cursor, 'base64url').toString().split('\x1f');
@@ -25,7 +25,7 @@ export async function pageOf(db, rows, { by, descending = false, counted = false
     const found = await db.all(sql`
         SELECT *, concat_ws(chr(31), ${columns}) AS position ${when(counting, sql`, count(*) OVER () AS rows_counted`)}
         FROM (SELECT * FROM (${rows}) listed ${when(after, after)}
-              ORDER BY ${order} LIMIT ${(counting ? COUNT_UP_TO : limit) + 1}) ahead
+              ORDER BY ${order} LIMIT ${Math.max(limit, counting ? COUNT_UP_TO : 0) + 1}) ahead
         ORDER BY ${order} LIMIT ${limit + 1}`);
 
     const items = found.slice(0, limit);

@@ -88,6 +88,7 @@ CREATE INDEX ON offers (vendor_id, created_at);
 -- Each order that shoppers list offers in, for one city and for all locations.
 CREATE INDEX ON offers (whole_city_id, published_at, id) WHERE status = 'published';
 CREATE INDEX ON offers (published_at, id) WHERE status = 'published';
+CREATE INDEX ON offers (category_id, whole_city_id, published_at, id, type) WHERE status = 'published';
 CREATE INDEX ON offers (whole_city_id, currency, price, id) WHERE status = 'published';
 CREATE INDEX ON offers (currency, price, id) WHERE status = 'published';
 CREATE INDEX ON offers (whole_city_id, recent_booking_count, id) WHERE recent_booking_count > 0;

@@ -15,6 +15,7 @@ CREATE TABLE submissions (
 );
 CREATE UNIQUE INDEX ON submissions (subject_id) WHERE status = 'pending';
 CREATE INDEX ON submissions (subject_id, created_at);
+CREATE INDEX ON submissions (vendor_id, subject) WHERE status = 'pending';
 CREATE INDEX ON submissions (created_at, id) WHERE status = 'pending';
 
 CREATE TABLE history (
@@ -67,6 +68,7 @@ CREATE TABLE reports (
     created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE UNIQUE INDEX ON reports (subject_id, reporter_id) WHERE status = 'open';
+CREATE INDEX ON reports (vendor_id) WHERE status = 'open';
 CREATE INDEX ON reports (created_at, id) WHERE status = 'open';
 
 -- A report goes with its review or its vendor, by several paths. Its reporter is still owed an answer.

@@ -57,3 +57,18 @@ test('an offer that leaves between pages does not shift the rest', async () => {
     const rest = await everyItem(guest, '/offers', { cursor: first.nextCursor });
     assert.deepEqual(idsOf([...first.items, ...rest]).sort(), idsOf([leaving, ...alike]).sort());
 });
+
+test('a first page counts up to 50, and says when there are more', async () => {
+    const vendor = await given.vendor();
+    const firstPage = async () => {
+        const { items, total, totalIsCapped } = await ok(
+            guest.get(`/offers?vendorId=${vendor.id}&limit=100`),
+        );
+        return [items.length, total, totalIsCapped];
+    };
+    for (let count = 0; count < 50; count++) await given.product({ vendor });
+    assert.deepEqual(await firstPage(), [50, 50, false]);
+
+    await Promise.all([given.product({ vendor }), given.product({ vendor })]);
+    assert.deepEqual(await firstPage(), [52, 50, true]);
+});
