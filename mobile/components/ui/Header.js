@@ -39,7 +39,7 @@ export const TitleBar = ({ title, subtitle, back = true, end }) => (
         <Row gap={12}>
             {back && <BackButton />}
             <Stack gap={0} fill>
-                <Text variant="title" color="white" role="heading" lines={1}>
+                <Text variant="title" color="white" role="heading" lines={2}>
                     {title}
                 </Text>
                 {Boolean(subtitle) && (
