@@ -9,7 +9,7 @@ export function AdminScreen() {
     const { total: waiting } = useQueueCounts();
     const refunds = useFailingRefunds().data;
     return (
-        <AdminFrame title="Admin" subtitle="Review, verify and curate">
+        <AdminFrame title="Admin" subtitle="Verify and curate">
             <Section eyebrow="Keep the promise" title="Checks">
                 <RowGroup>
                     <ListRow
